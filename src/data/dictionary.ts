@@ -1,0 +1,113 @@
+// Read-only look-ups in the built-in vocabulary and CC-CEDICT. Records are parsed on demand.
+import type { Word } from '../lib/content';
+import { getWordIdSpelling } from '../lib/ids';
+import { TOKEN_CLASSES } from '../lib/reading/cues';
+import { normalizeText, type NormalizedText } from '../lib/reading/normalize';
+import { createWordToken, type Match, type Matcher } from '../lib/reading/segment';
+import {
+  WORDS_PER_SHARD,
+  type AssetLoader,
+  type LexiconAsset,
+  type StoredCue,
+  type StoredWord,
+} from './assets';
+import { readInteger, readString, unpackIntegers } from './packed';
+import { findLongestNode, findValue, getKeyLength, getNodeValue, NO_NODE } from './trie';
+
+export class Dictionary implements Matcher {
+  private readonly loadAsset: AssetLoader;
+  private readonly lexicon: LexiconAsset;
+  private readonly wordsByIndex = new Map<number, Word>();
+  private readonly matchesByNode = new Map<number, Match>();
+
+  constructor(loadAsset: AssetLoader) {
+    this.loadAsset = loadAsset;
+    this.lexicon = loadAsset('lexicon');
+  }
+
+  getWordIdAt(wordIndex: number): string {
+    return readString(this.lexicon.wordIds, wordIndex);
+  }
+
+  getWordAt(wordIndex: number): Word {
+    let word = this.wordsByIndex.get(wordIndex);
+    if (!word) {
+      word = this.parseWord(wordIndex);
+      this.wordsByIndex.set(wordIndex, word);
+    }
+    return word;
+  }
+
+  findWordIndex(wordId: string): number | undefined {
+    return this.findWordIndexes(getWordIdSpelling(wordId)).find(
+      wordIndex => this.getWordIdAt(wordIndex) === wordId,
+    );
+  }
+
+  getWord(wordId: string): Word | undefined {
+    const wordIndex = this.findWordIndex(wordId);
+    return wordIndex === undefined ? undefined : this.getWordAt(wordIndex);
+  }
+
+  /** Returns the words with this simplified or traditional spelling, likeliest reading first. */
+  findWordIndexes(spelling: string): number[] {
+    const groupIndex = findValue(this.lexicon.trie, spelling);
+    if (groupIndex === undefined) return [];
+    return unpackIntegers(readString(this.lexicon.groups, groupIndex));
+  }
+
+  /** Like findWordIndexes, for a spelling that may hold radicals or invisible characters. */
+  findWords(spelling: string): Word[] {
+    const wordIndexes = this.findWordIndexes(this.normalizeText(spelling).text);
+    return wordIndexes.map(wordIndex => this.getWordAt(wordIndex));
+  }
+
+  normalizeText(text: string): NormalizedText {
+    return normalizeText(text, this.lexicon.radicals);
+  }
+
+  findLongestMatch(text: string, offset: number): Match | undefined {
+    const { trie } = this.lexicon;
+    const node = findLongestNode(trie, text, offset);
+    if (node === NO_NODE) return undefined;
+    let match = this.matchesByNode.get(node);
+    if (!match) {
+      const spelling = text.slice(offset, offset + getKeyLength(trie, text, offset, node));
+      match = this.createMatch(spelling, getNodeValue(trie, node) as number);
+      this.matchesByNode.set(node, match);
+    }
+    return match;
+  }
+
+  private createMatch(spelling: string, groupIndex: number): Match {
+    const wordIndex = readInteger(readString(this.lexicon.groups, groupIndex), 0);
+    const cuesJson = this.lexicon.cues[spelling];
+    const storedCues = cuesJson ? (JSON.parse(cuesJson) as StoredCue[]) : undefined;
+    return {
+      text: spelling,
+      tokenClass: TOKEN_CLASSES[this.lexicon.tokenClasses.charCodeAt(wordIndex)],
+      token: createWordToken(spelling, this.getWordIdAt(wordIndex)),
+      cues: storedCues?.map(cue => ({
+        before: new Set(cue.before),
+        after: new Set(cue.after),
+        result: createWordToken(spelling, this.getWordIdAt(cue.wordIndex)),
+      })),
+    };
+  }
+
+  private parseWord(wordIndex: number): Word {
+    const shard = this.loadAsset(`words-${Math.floor(wordIndex / WORDS_PER_SHARD)}`);
+    const stored = JSON.parse(readString(shard, wordIndex % WORDS_PER_SHARD)) as StoredWord;
+    const id = this.getWordIdAt(wordIndex);
+    return {
+      id,
+      hanzi: getWordIdSpelling(id),
+      glossEs: [],
+      hsk3Level: null,
+      hsk2Level: null,
+      categories: [],
+      source: 'cedict',
+      ...stored,
+    };
+  }
+}

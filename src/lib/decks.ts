@@ -1,0 +1,28 @@
+// The rules for deck names.
+import type { InputProblem } from './inputError';
+import { MAX_DECK_NAME_LENGTH } from './limits';
+import { countCodePoints, takeCodePoints } from './text';
+
+/** Two names clash if their keys are equal. */
+export function getDeckNameKey(name: string): string {
+  return name.trim().normalize('NFC').toLowerCase();
+}
+
+export function findDeckNameProblem(
+  name: string,
+  takenKeys: ReadonlySet<string>,
+): InputProblem | undefined {
+  const length = countCodePoints(name.trim());
+  if (length === 0) return { code: 'deckNameEmpty' };
+  if (length > MAX_DECK_NAME_LENGTH) return { code: 'deckNameTooLong' };
+  return takenKeys.has(getDeckNameKey(name)) ? { code: 'deckNameTaken' } : undefined;
+}
+
+/** Returns `name` within the length limit, with a suffix such as " (2)" if it is taken. */
+export function createUniqueDeckName(name: string, takenKeys: ReadonlySet<string>): string {
+  for (let number = 1; ; number++) {
+    const suffix = number === 1 ? '' : ` (${number})`;
+    const candidate = takeCodePoints(name, MAX_DECK_NAME_LENGTH - suffix.length).trim() + suffix;
+    if (!takenKeys.has(getDeckNameKey(candidate))) return candidate;
+  }
+}

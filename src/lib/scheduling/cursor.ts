@@ -1,0 +1,56 @@
+// The position of a review within its queue. A cursor is immutable, so undo restores an old one.
+import { BACKLOG_BATCH_SIZE } from '../limits';
+import { getDueTime, sortWordIds, type CardCollection, type StudyQueue } from './queue';
+
+export interface Cursor {
+  /** The study day for which the queue was built. */
+  studyDay: number;
+  /** Undefined when nothing is due. */
+  currentId: string | undefined;
+  queuedIds: readonly string[];
+  nextIndex: number;
+  /** Cards on a step. Each interrupts `queuedIds` when it falls due. */
+  stepIds: readonly string[];
+}
+
+/** Returns a cursor before the first card. A batch holds only the most urgent due cards. */
+export function createCursor(queue: StudyQueue, studyDay: number, isBatch: boolean): Cursor {
+  const dueIds = [...queue.dueStepIds, ...queue.dueReviewIds];
+  return {
+    studyDay,
+    currentId: undefined,
+    queuedIds: isBatch ? dueIds.slice(0, BACKLOG_BATCH_SIZE) : [...dueIds, ...queue.newIds],
+    nextIndex: 0,
+    stepIds: isBatch ? [] : queue.waitingStepIds,
+  };
+}
+
+function findDueStepIds(cursor: Cursor, cards: CardCollection, now: number): string[] {
+  const stepCards = cursor.stepIds.flatMap(wordId => cards.get(wordId) ?? []);
+  const dueCards = stepCards.filter(card => getDueTime(card) <= now);
+  return sortWordIds(dueCards, getDueTime);
+}
+
+export function advanceCursor(cursor: Cursor, cards: CardCollection, now: number): Cursor {
+  const [dueStepId] = findDueStepIds(cursor, cards, now);
+  if (dueStepId !== undefined) {
+    const stepIds = cursor.stepIds.filter(wordId => wordId !== dueStepId);
+    return { ...cursor, currentId: dueStepId, stepIds };
+  }
+  const { queuedIds, nextIndex } = cursor;
+  if (nextIndex === queuedIds.length) return { ...cursor, currentId: undefined };
+  return { ...cursor, currentId: queuedIds[nextIndex], nextIndex: nextIndex + 1 };
+}
+
+/** Queues each waiting step once, ahead of its due time. */
+export function queueWaitingSteps(cursor: Cursor, cards: CardCollection): Cursor {
+  const queuedIds = findDueStepIds(cursor, cards, Infinity);
+  return { ...cursor, queuedIds, nextIndex: 0, stepIds: [] };
+}
+
+/** Counts the current card and those that would follow it at `now`. */
+export function countRemainingCards(cursor: Cursor, cards: CardCollection, now: number): number {
+  const queuedCount = cursor.queuedIds.length - cursor.nextIndex;
+  const currentCount = cursor.currentId === undefined ? 0 : 1;
+  return currentCount + queuedCount + findDueStepIds(cursor, cards, now).length;
+}
