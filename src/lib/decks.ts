@@ -1,7 +1,12 @@
-// The rules for deck names.
+// The rules for deck names and deck membership.
 import type { InputProblem } from './inputError';
 import { MAX_DECK_NAME_LENGTH } from './limits';
+import type { DeckCard } from './records';
 import { countCodePoints, takeCodePoints } from './text';
+
+export function getDeckCardKey({ deckId, wordId }: Pick<DeckCard, 'deckId' | 'wordId'>): string {
+  return `${deckId}\n${wordId}`;
+}
 
 /** Two names clash if their keys are equal. */
 export function getDeckNameKey(name: string): string {

@@ -19,6 +19,8 @@ export type InputProblem =
   | { code: 'backupTruncated' }
   | { code: 'backupDamaged' }
   | { code: 'notBackup' }
+  | { code: 'backupNotUtf8' }
+  | { code: 'backupDuplicate'; path: string }
   | { code: 'backupVersion'; version: string }
   | { code: 'backupInvalidValue'; path: string }
   | { code: 'exportTooLarge' };

@@ -43,9 +43,8 @@ export function advanceCursor(cursor: Cursor, cards: CardCollection, now: number
 }
 
 /** Queues each waiting step once, ahead of its due time. */
-export function queueWaitingSteps(cursor: Cursor, cards: CardCollection): Cursor {
-  const queuedIds = findDueStepIds(cursor, cards, Infinity);
-  return { ...cursor, queuedIds, nextIndex: 0, stepIds: [] };
+export function queueWaitingSteps(cursor: Cursor, queue: StudyQueue): Cursor {
+  return { ...cursor, queuedIds: queue.waitingStepIds, nextIndex: 0, stepIds: [] };
 }
 
 /** Counts the current card and those that would follow it at `now`. */

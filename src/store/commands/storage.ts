@@ -1,0 +1,20 @@
+// Opens the repository and commits changes to it.
+import type { DamageListener } from '../../services/storage/damage';
+import type { ChangeSet } from '../../services/storage/userData';
+import { damageFound, userDataChanged } from '../slices';
+import type { Command } from '../store';
+
+export function openRepository(): Command {
+  return (dispatch, _, { repository }) => {
+    // A read during a render can find damage, and React forbids a dispatch at that moment.
+    const reportDamage: DamageListener = damage =>
+      queueMicrotask(() => dispatch(damageFound(damage)));
+    dispatch(userDataChanged(repository.open(reportDamage)));
+  };
+}
+
+export function commitChanges(changes: ChangeSet): Command {
+  return (dispatch, _, { repository }) => {
+    dispatch(userDataChanged(repository.commit(changes)));
+  };
+}
