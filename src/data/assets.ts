@@ -10,6 +10,7 @@ import type {
 } from '../lib/content';
 import type { RadicalEquivalents } from '../lib/reading/normalize';
 import type { PackedIntegers, PackedStrings } from './packed';
+import type { TermIndex } from './search/termIndex';
 import type { Trie } from './trie';
 
 export const WORDS_PER_SHARD = 1024;
@@ -59,12 +60,27 @@ export interface EntriesAsset<Entry> {
   examples: PackedStrings;
 }
 
+export interface LicenseNotice {
+  name: string;
+  license: string;
+  text: string | undefined;
+}
+
+export type SearchAssetName = 'search-builtin' | 'search-senses' | 'search-cedict';
+
 export interface Assets {
   lexicon: LexiconAsset;
   catalog: CatalogAsset;
   grammar: EntriesAsset<GrammarPoint>;
   chengyu: EntriesAsset<Chengyu>;
   confusables: ConfusableSet[];
+  licenses: { fonts: LicenseNotice[]; libraries: LicenseNotice[] };
+  /** The built-in words by spelling, reading and our own glosses. */
+  'search-builtin': TermIndex;
+  /** The built-in words by their CC-CEDICT senses. */
+  'search-senses': TermIndex;
+  /** All other words. */
+  'search-cedict': TermIndex;
   /** Per word of the shard: a StoredWord as JSON. */
   [wordShard: `words-${number}`]: PackedStrings;
   /** Per built-in word of the shard: StoredExample[] as JSON. */

@@ -8,10 +8,12 @@ import {
   WORDS_PER_SHARD,
   type AssetLoader,
   type LexiconAsset,
+  type SearchAssetName,
   type StoredCue,
   type StoredWord,
 } from './assets';
 import { readInteger, readString, unpackIntegers } from './packed';
+import { searchWords } from './search/search';
 import { findLongestNode, findValue, getKeyLength, getNodeValue, NO_NODE } from './trie';
 
 export class Dictionary implements Matcher {
@@ -60,6 +62,14 @@ export class Dictionary implements Matcher {
   findWords(spelling: string): Word[] {
     const wordIndexes = this.findWordIndexes(this.normalizeText(spelling).text);
     return wordIndexes.map(wordIndex => this.getWordAt(wordIndex));
+  }
+
+  *searchWordIds(assetName: SearchAssetName, query: string): Generator<string> {
+    const source = {
+      index: this.loadAsset(assetName),
+      getWordAt: (index: number) => this.getWordAt(index),
+    };
+    for (const wordIndex of searchWords(source, query)) yield this.getWordIdAt(wordIndex);
   }
 
   normalizeText(text: string): NormalizedText {

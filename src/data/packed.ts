@@ -33,3 +33,7 @@ export function packStrings(values: readonly string[]): PackedStrings {
 export function readString({ text, offsets }: PackedStrings, index: number): string {
   return text.slice(readInteger(offsets, index), readInteger(offsets, index + 1));
 }
+
+export function countStrings({ offsets }: PackedStrings): number {
+  return offsets.length / 2 - 1;
+}

@@ -26,3 +26,15 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
 export function concatArrays<Item>(arrays: Item[][]): Item[] {
   return arrays.length === 1 ? arrays[0] : arrays.flat();
 }
+
+/** Binary search over indexes 0 to `length - 1`, of which the matching ones must come first. */
+export function countLeadingMatches(length: number, isMatch: (index: number) => boolean): number {
+  let low = 0;
+  let high = length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (isMatch(middle)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}

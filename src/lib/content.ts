@@ -122,3 +122,7 @@ export interface ConfusableSet {
 export function getLevelDeckId(level: HskLevel): string {
   return `hsk-${level}`;
 }
+
+export function formatLevel(level: HskLevel | number): string {
+  return `HSK ${level}`.replace('-', '–');
+}

@@ -6,6 +6,8 @@ export const MAX_TITLE_LENGTH = 80;
 export const DEFAULT_TITLE_LENGTH = 20;
 export const MAX_DECK_NAME_LENGTH = 60;
 export const MAX_LIST_LINES = 20_000;
+/** A search uses only this much of its query, which is longer than any word or short gloss. */
+export const MAX_QUERY_LENGTH = 100;
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 /** Subtitle markup can make a file many times larger than its MAX_TEXT_LENGTH of dialogue. */

@@ -19,6 +19,8 @@ export interface ReviewAnswer {
 export interface ReviewScope {
   deckId?: string;
   isBatch?: boolean;
+  /** If nothing is due, the cards that wait on a step are shown ahead of their time. */
+  startsEarly?: boolean;
 }
 
 export interface ReviewSession {
@@ -27,6 +29,9 @@ export interface ReviewSession {
   answers: readonly ReviewAnswer[];
 }
 
+export type StorageStatus = 'open' | 'newerFormat' | 'unavailable';
+
+export const storageStatusChanged = createAction<StorageStatus>('storageStatus/changed');
 export const userDataChanged = createAction<UserData>('userData/changed');
 export const reviewChanged = createAction<ReviewSession | null>('review/changed');
 export const damageFound = createAction<Damage>('damage/found');
@@ -34,6 +39,11 @@ export const damageAcknowledged = createAction('damage/acknowledged');
 
 // These are plain reducers because createSlice would deep-freeze every payload, at a cost that grows
 // with the length of the review queue.
+
+const reduceStorageStatus: Reducer<StorageStatus> = (
+  state = 'unavailable',
+  action: UnknownAction,
+) => (storageStatusChanged.match(action) ? action.payload : state);
 
 const reduceUserData: Reducer<UserData> = (state = createEmptyUserData(), action: UnknownAction) =>
   userDataChanged.match(action) ? action.payload : state;
@@ -47,4 +57,9 @@ const reduceDamages: Reducer<Damage[]> = (state = [], action: UnknownAction) => 
   return damageAcknowledged.match(action) ? [] : state;
 };
 
-export const reducers = { userData: reduceUserData, review: reduceReview, damages: reduceDamages };
+export const reducers = {
+  storageStatus: reduceStorageStatus,
+  userData: reduceUserData,
+  review: reduceReview,
+  damages: reduceDamages,
+};

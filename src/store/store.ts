@@ -1,4 +1,4 @@
-// Creates the Redux store for one set of services.
+// Creates the Redux store for one set of services, and opens their repository.
 import {
   configureStore,
   type Store,
@@ -12,7 +12,8 @@ import { Dictionary } from '../data/dictionary';
 import type { Damage } from '../services/storage/damage';
 import type { UserData } from '../services/storage/userData';
 import type { Services } from '../services/types';
-import { reducers, type ReviewSession } from './slices';
+import { openRepository } from './commands/storage';
+import { reducers, type ReviewSession, type StorageStatus } from './slices';
 
 export interface Content {
   dictionary: Dictionary;
@@ -22,6 +23,7 @@ export interface Content {
 export interface RootState {
   /** Constant. It is in the state so that selectors can join it with the learner's data. */
   content: Content;
+  storageStatus: StorageStatus;
   userData: UserData;
   review: ReviewSession | null;
   damages: Damage[];
@@ -35,7 +37,7 @@ export type Command<Result = void> = ThunkAction<Result, RootState, Services, Un
 export function createAppStore(services: Services): AppStore {
   const dictionary = new Dictionary(services.loadAsset);
   const content: Content = { dictionary, catalog: new Catalog(services.loadAsset, dictionary) };
-  return configureStore({
+  const store = configureStore({
     reducer: { ...reducers, content: () => content },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
@@ -46,4 +48,6 @@ export function createAppStore(services: Services): AppStore {
       }),
     devTools: false,
   });
+  store.dispatch(openRepository());
+  return store;
 }

@@ -12,11 +12,23 @@ import {
 import { compileContent } from './compile';
 import { copyFonts } from './fonts';
 import { writeAssets } from './generated';
+import { collectLicenses } from './licenses';
 import { ContentError } from './problems';
 import { loadSources } from './sources';
 import { readTables } from './tables';
 
-const INPUT_PATHS = ['content', 'tools/content', 'src/data', 'src/lib', 'package-lock.json'];
+const INPUT_PATHS = [
+  'content',
+  'tools/content',
+  'src/data',
+  'src/lib/pinyin',
+  'src/lib/reading/cues.ts',
+  'src/lib/content.ts',
+  'src/lib/ids.ts',
+  'src/lib/limits.ts',
+  'src/lib/text.ts',
+  'package-lock.json',
+];
 const HASH_PATH = path.join(GENERATED_DIRECTORY, 'inputs.sha256');
 
 function listFiles(inputPath: string): string[] {
@@ -39,7 +51,8 @@ function buildIfStale(): void {
   if (inputHash === builtHash && existsSync(FONT_DIRECTORY)) return;
   // `npm run -s inspect` runs this first and reserves both output streams for its own result.
   if (process.env.npm_config_loglevel !== 'silent') console.log('Building the content...');
-  writeAssets(compileContent(readTables(CONTENT_DIRECTORY), loadSources()));
+  const content = compileContent(readTables(CONTENT_DIRECTORY), loadSources());
+  writeAssets({ ...content, licenses: collectLicenses() });
   copyFonts();
   writeFileSync(HASH_PATH, inputHash);
 }

@@ -2,6 +2,7 @@
 import type { CatalogAsset } from '../../src/data/assets';
 import { packIntegers } from '../../src/data/packed';
 import {
+  formatLevel,
   getLevelDeckId,
   HSK_LEVELS,
   type BuiltinDeck,
@@ -53,7 +54,7 @@ export function compileCatalog(
     packIntegers(words.map(word => wordList.getIndex(word)));
 
   const levelDecks = HSK_LEVELS.map((level): DeckWithWords => {
-    const name = `HSK ${level}`.replace('-', '–');
+    const name = formatLevel(level);
     return {
       deck: { id: getLevelDeckId(level), name, nameEs: name, level: String(level) },
       words: builtinWords.filter(word => word.row?.level === level),

@@ -6,6 +6,7 @@ import { ExampleCompiler } from './examples';
 import { compileLexicon } from './lexicon';
 import { ProblemList } from './problems';
 import { resolveReadingCues } from './readingCues';
+import { compileSearchIndexes } from './searchIndexes';
 import type { Sources } from './sources';
 import type { Tables } from './tables';
 import { checkVocabulary, compileWordExamples, compileWords, packShards } from './vocabulary';
@@ -13,7 +14,7 @@ import { WordList } from './wordList';
 import { joinWords } from './words';
 
 /** Throws a ContentError that lists every invalid row. */
-export function compileContent(tables: Tables, sources: Sources): Assets {
+export function compileContent(tables: Tables, sources: Sources): Omit<Assets, 'licenses'> {
   const problems = new ProblemList();
   const wordList = new WordList(joinWords(tables.vocabulary, sources), sources);
   const exampleCompiler = new ExampleCompiler(wordList, problems);
@@ -34,6 +35,7 @@ export function compileContent(tables: Tables, sources: Sources): Assets {
     grammar,
     chengyu,
     confusables,
+    ...compileSearchIndexes(wordList, words),
     ...packShards('words', words),
     ...packShards('examples', wordExamples),
   };

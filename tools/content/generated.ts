@@ -1,5 +1,5 @@
 // Writes the assets to assets/generated, and reads them back in Node.
-import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { AssetLoader, Assets } from '../../src/data/assets';
@@ -17,12 +17,17 @@ export function writeAssets(assets: Assets): void {
     Object.entries(assets).map(([name, asset]) => [`${name}.json`, JSON.stringify(asset)]),
   );
   files.set('index.js', createIndexModule(Object.keys(assets)));
+  files.set('names.json', JSON.stringify(Object.keys(assets)));
   mkdirSync(GENERATED_DIRECTORY, { recursive: true });
   for (const fileName of readdirSync(GENERATED_DIRECTORY)) {
-    if (!files.has(fileName)) rmSync(path.join(GENERATED_DIRECTORY, fileName));
+    if (fileName.endsWith('.json') && !files.has(fileName))
+      rmSync(path.join(GENERATED_DIRECTORY, fileName));
   }
   for (const [fileName, text] of files) {
-    writeFileSync(path.join(GENERATED_DIRECTORY, fileName), text);
+    // A running dev server or test must never read a half-written file.
+    const temporaryPath = path.join(GENERATED_DIRECTORY, `${process.pid}.tmp`);
+    writeFileSync(temporaryPath, text);
+    renameSync(temporaryPath, path.join(GENERATED_DIRECTORY, fileName));
   }
 }
 

@@ -1,4 +1,5 @@
 // Converts numbered pinyin to tone-marked spans, one per stored syllable.
+import type { ExampleToken } from '../content';
 
 export type Tone = 1 | 2 | 3 | 4 | 5;
 
@@ -49,4 +50,30 @@ export function formatPinyin(pinyin: string): string {
   return getPinyinSpans(pinyin)
     .map(span => span.text)
     .join('');
+}
+
+const OPENING_PUNCTUATION = /^[“‘(]/;
+const LATIN_PUNCTUATION: Record<string, string | undefined> = {
+  '。': '.',
+  '、': ',',
+  '《': '“',
+  '》': '”',
+  '…': '…',
+};
+
+/** Returns the spans of a sentence, with spaces between words and Latin punctuation. */
+export function getSentenceSpans(tokens: readonly ExampleToken[]): PinyinSpan[] {
+  const parts = tokens.flatMap(({ text, pinyin }): PinyinSpan[][] =>
+    pinyin
+      ? [getPinyinSpans(pinyin)]
+      : Array.from(text, mark => [
+          { text: LATIN_PUNCTUATION[mark] ?? mark.normalize('NFKC'), tone: null },
+        ]),
+  );
+  return parts.flatMap((spans, index) => {
+    const startsWord = spans[0].tone !== null || OPENING_PUNCTUATION.test(spans[0].text);
+    const needsSpace =
+      index > 0 && startsWord && !OPENING_PUNCTUATION.test(parts[index - 1][0].text);
+    return needsSpace ? [{ text: ' ', tone: null }, ...spans] : spans;
+  });
 }

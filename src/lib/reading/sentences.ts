@@ -1,4 +1,4 @@
-// Finds the sentence around a word of a text.
+// Locates tokens in a text, and the sentence around one.
 import type { SourceSentence } from '../records';
 import type { Token } from './segment';
 
@@ -38,4 +38,20 @@ export function findFirstOccurrences(tokens: readonly Token[]): Map<string, Text
     start = end;
   }
   return ranges;
+}
+
+export type LocatedToken = Token & TextRange;
+
+/** Returns the token that contains the UTF-16 offset `textOffset`. */
+export function findTokenAt(
+  tokens: readonly Token[],
+  textOffset: number,
+): LocatedToken | undefined {
+  let start = 0;
+  for (let index = 0; index < tokens.length; index++) {
+    const end = start + tokens[index].text.length;
+    if (textOffset < end) return { ...tokens[index], start, end };
+    start = end;
+  }
+  return undefined;
 }

@@ -13,13 +13,18 @@ export interface Cursor {
   stepIds: readonly string[];
 }
 
-/** Returns a cursor before the first card. A batch holds only the most urgent due cards. */
+/** Returns the cards that a review started now would show. A batch has only the most urgent. */
+export function listQueuedIds(queue: StudyQueue, isBatch: boolean): string[] {
+  const dueIds = queue.dueStepIds.concat(queue.dueReviewIds);
+  return isBatch ? dueIds.slice(0, BACKLOG_BATCH_SIZE) : dueIds.concat(queue.newIds);
+}
+
+/** Returns a cursor before the first card. */
 export function createCursor(queue: StudyQueue, studyDay: number, isBatch: boolean): Cursor {
-  const dueIds = [...queue.dueStepIds, ...queue.dueReviewIds];
   return {
     studyDay,
     currentId: undefined,
-    queuedIds: isBatch ? dueIds.slice(0, BACKLOG_BATCH_SIZE) : [...dueIds, ...queue.newIds],
+    queuedIds: listQueuedIds(queue, isBatch),
     nextIndex: 0,
     stepIds: isBatch ? [] : queue.waitingStepIds,
   };

@@ -117,3 +117,8 @@ export function buildQueue(input: QueueInput): StudyQueue {
 export function countDueCards(queue: StudyQueue): number {
   return queue.dueStepIds.length + queue.dueReviewIds.length;
 }
+
+/** Returns `now` if a card is already due, and undefined if none is scheduled. */
+export function getFirstDueTime(queue: StudyQueue, now: number): number | undefined {
+  return countDueCards(queue) > 0 ? now : queue.nextDueTime;
+}

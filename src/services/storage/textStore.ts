@@ -10,6 +10,8 @@ export class TextStore {
   private readonly bodies: MirroredStore;
   private readonly wordCounts: MirroredStore;
   private readonly onDamage: DamageListener;
+  /** Spares an open text the comparison with its stored counts after every scroll. */
+  private readonly storedCounts = new WeakMap<WordCounts, string>();
 
   constructor(bodies: MirroredStore, wordCounts: MirroredStore, onDamage: DamageListener) {
     this.bodies = bodies;
@@ -36,9 +38,11 @@ export class TextStore {
   }
 
   cacheWordCounts(bodyKey: string, counts: WordCounts): void {
+    if (this.storedCounts.get(counts) === bodyKey) return;
     runAfterCommit('word count cache', () => {
       const isCurrent = JSON.stringify(this.readWordCounts(bodyKey)) === JSON.stringify(counts);
       if (!isCurrent) this.wordCounts.write(bodyKey, counts);
+      this.storedCounts.set(counts, bodyKey);
     });
   }
 

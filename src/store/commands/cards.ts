@@ -1,5 +1,6 @@
 // Commands that change a card's flags, and the learner's own words.
 import { createNewCard } from '../../lib/cards';
+import { groupBy } from '../../lib/collections';
 import { getGlossLanguages } from '../../lib/glosses';
 import { throwIfProblem } from '../../lib/inputError';
 import { formatTimestamp, type CardState, type UserWord } from '../../lib/records';
@@ -32,6 +33,20 @@ export function setKnown(wordIds: readonly string[], known: boolean): Command<st
     const cards = createKnownChanges(getState(), wordIds, known, clock.getTime());
     dispatch(commitChanges({ put: { cards } }));
     return cards.map(card => card.wordId);
+  };
+}
+
+/**
+ * Unmarks the largest group of `wordIds` that one command marked known. That undoes the marking of
+ * a level, also in a later launch, and keeps the words that were marked one by one.
+ */
+export function undoBulkKnown(wordIds: readonly string[]): Command<string[]> {
+  return (dispatch, getState) => {
+    const groups = groupBy(wordIds, wordId => selectCard(getState(), wordId)?.knownChangedAt);
+    const [largestGroup = []] = [...groups.values()].sort(
+      (first, second) => second.length - first.length,
+    );
+    return dispatch(setKnown(largestGroup, false));
   };
 }
 

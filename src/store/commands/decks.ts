@@ -11,7 +11,12 @@ import {
   type UserWord,
 } from '../../lib/records';
 import type { ChangeSet } from '../../services/storage/userData';
-import { selectDeckCardsByDeck, selectDeckWordIds, selectTakenDeckNames } from '../selectors/decks';
+import {
+  selectDeckCardsByDeck,
+  selectDeckWordIds,
+  selectIsInUserDeck,
+  selectTakenDeckNames,
+} from '../selectors/decks';
 import type { Command, RootState } from '../store';
 import { getOrCreateCard } from './cards';
 import { commitChanges } from './storage';
@@ -49,7 +54,7 @@ function createEntryRows(
   const existingCards = selectDeckCardsByDeck(state).get(deck.id) ?? [];
   const firstPosition = (existingCards[existingCards.length - 1]?.position ?? -1) + 1;
   const addedWordIds = [...new Set(entries.map(entry => entry.wordId))].filter(
-    wordId => !state.userData.deckCards.get(getDeckCardKey({ deckId: deck.id, wordId })),
+    wordId => !selectIsInUserDeck(state, deck.id, wordId),
   );
   const cards = new Map<string, CardState>();
   for (const entry of entries.filter(({ note, sentence }) => note || sentence)) {

@@ -14,10 +14,11 @@ import {
 } from '../../lib/reading/draft';
 import { segmentText } from '../../lib/reading/segment';
 import { formatTimestamp, type Correction, type Reading } from '../../lib/records';
-import { selectComprehension } from '../selectors/readings';
+import { selectComprehension, selectWordsToLearn } from '../selectors/readings';
 import { selectMatcher } from '../selectors/words';
 import { userDataChanged } from '../slices';
 import type { Command } from '../store';
+import { setKnown } from './cards';
 import { commitChanges } from './storage';
 
 /** Resolves to the decoded contents of a picked file, or to null if the learner cancels. */
@@ -63,10 +64,25 @@ export function saveReading(draft: Draft, readingId: string = createRandomId()):
 }
 
 /** It does nothing if the text has been deleted. */
-export function updateReading(readingId: string, fields: Partial<Reading>): Command {
+function updateReading(readingId: string, fields: Partial<Reading>): Command {
   return (dispatch, getState) => {
     const reading = getState().userData.readings.get(readingId);
     if (reading) dispatch(commitChanges({ put: { readings: [{ ...reading, ...fields }] } }));
+  };
+}
+
+export function saveReadingProgress(
+  readingId: string,
+  scrollOffset: number,
+  wordCounts: WordCounts,
+): Command {
+  return (dispatch, getState, { repository, clock }) => {
+    const reading = getState().userData.readings.get(readingId);
+    if (!reading) return;
+    repository.cacheWordCounts(reading.bodyKey, wordCounts);
+    const comprehension = selectComprehension(getState(), wordCounts) ?? 0;
+    const openedAt = formatTimestamp(clock.getTime());
+    dispatch(updateReading(readingId, { comprehension, scrollOffset, openedAt }));
   };
 }
 
@@ -76,6 +92,19 @@ export function correctReading(readingId: string, correction: Correction): Comma
     const updatedAt = formatTimestamp(clock.getTime());
     dispatch(
       updateReading(readingId, { corrections: addCorrection(existing, correction), updatedAt }),
+    );
+  };
+}
+
+/** Marks a text's unknown words known, and returns their ids for an undo. */
+export function markRestKnown(wordCounts: WordCounts): Command<string[]> {
+  return (dispatch, getState) => {
+    const { counts } = selectWordsToLearn(getState(), wordCounts);
+    return dispatch(
+      setKnown(
+        counts.map(([cardId]) => cardId),
+        true,
+      ),
     );
   };
 }

@@ -1,5 +1,5 @@
 // Keeps the scheduled reminders in line with the settings and the due dates.
-import { countDueCards } from '../../lib/scheduling/queue';
+import { getFirstDueTime } from '../../lib/scheduling/queue';
 import type { ReminderText } from '../../services/types';
 import { selectQueue } from '../selectors/queue';
 import type { Command } from '../store';
@@ -20,8 +20,7 @@ export function rescheduleReminders(text: ReminderText): Command<Promise<void>> 
     const { reminderOn, reminderTime } = getState().userData.settings;
     if (!reminderOn) return reminderScheduler.cancel();
     const now = clock.getTime();
-    const queue = selectQueue(getState(), now);
-    const firstDueTime = countDueCards(queue) > 0 ? now : queue.nextDueTime;
+    const firstDueTime = getFirstDueTime(selectQueue(getState(), now), now);
     try {
       if (firstDueTime === undefined) await reminderScheduler.cancel();
       else await reminderScheduler.schedule(reminderTime, firstDueTime, text);

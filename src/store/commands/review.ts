@@ -22,7 +22,12 @@ import { commitChanges } from './storage';
 function createFirstCursor(state: RootState, scope: ReviewScope, now: number): Cursor {
   const queue = selectQueue(state, now, scope.deckId);
   const cursor = createCursor(queue, getStudyDay(now), scope.isBatch ?? false);
-  return advanceCursor(cursor, state.userData.cards, now);
+  const isEarly = scope.startsEarly && cursor.queuedIds.length === 0;
+  return advanceCursor(
+    isEarly ? queueWaitingSteps(cursor, queue) : cursor,
+    state.userData.cards,
+    now,
+  );
 }
 
 /** Studying a deck also starts it. */
@@ -37,14 +42,14 @@ export function startReview(scope: ReviewScope): Command {
 /** Goes on from the summary: with the cards that are due by now, or else with the waiting steps. */
 export function continueReview(): Command {
   return (dispatch, getState, { clock }) => {
-    const { review, userData } = getState();
+    const { review } = getState();
     if (!review) return;
-    const now = clock.getTime();
-    const queue = selectQueue(getState(), now, review.scope.deckId);
-    const freshCursor = createCursor(queue, getStudyDay(now), review.scope.isBatch ?? false);
-    const cursor =
-      freshCursor.queuedIds.length > 0 ? freshCursor : queueWaitingSteps(freshCursor, queue);
-    dispatch(reviewChanged({ ...review, cursor: advanceCursor(cursor, userData.cards, now) }));
+    const cursor = createFirstCursor(
+      getState(),
+      { ...review.scope, startsEarly: true },
+      clock.getTime(),
+    );
+    dispatch(reviewChanged({ ...review, cursor }));
   };
 }
 
@@ -56,8 +61,9 @@ function getCursorAfterAnswer(
 ): Cursor {
   const { cursor, scope } = session;
   // A new study day brings newly due cards and a new allowance.
-  if (getStudyDay(now) !== cursor.studyDay && !scope.isBatch)
-    return createFirstCursor(state, scope, now);
+  if (getStudyDay(now) !== cursor.studyDay && !scope.isBatch) {
+    return createFirstCursor(state, { deckId: scope.deckId }, now);
+  }
   const stepIds = isOnStep(card) && !card.known ? [...cursor.stepIds, card.wordId] : cursor.stepIds;
   return advanceCursor({ ...cursor, stepIds }, state.userData.cards, now);
 }

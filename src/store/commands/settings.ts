@@ -1,6 +1,5 @@
 // Commands that change the settings and complete the first launch.
-import { getLevelDeckId, HSK_LEVELS, type HskLevel } from '../../lib/content';
-import type { GlossSettings } from '../../lib/glosses';
+import { getLevelDeckId, HSK_LEVELS, type HskLevel, type Language } from '../../lib/content';
 import { InputError } from '../../lib/inputError';
 import type { Settings } from '../../lib/records';
 import type { Command } from '../store';
@@ -16,12 +15,14 @@ export function updateSettings(fields: Partial<Settings>): Command {
 }
 
 export interface OnboardingChoices {
-  glosses: Pick<GlossSettings, 'showEn' | 'showEs'>;
+  uiLang: Language;
+  glosses: Language | 'both';
   level: HskLevel | undefined;
   marksLowerLevelsKnown: boolean;
 }
 
 export function completeOnboarding({
+  uiLang,
   glosses,
   level,
   marksLowerLevelsKnown,
@@ -41,7 +42,7 @@ export function completeOnboarding({
     dispatch(
       commitChanges({
         put: { cards: createKnownChanges(state, knownWordIds, true, clock.getTime()) },
-        settings: { ...settings, ...glosses },
+        settings: { ...settings, uiLang, showEn: glosses !== 'es', showEs: glosses !== 'en' },
         studyState: { ...studyState, startedDeckIds: [...startedDeckIds] },
         device: { ...device, isOnboarded: true },
       }),

@@ -4,7 +4,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { isUnstudied } from '../../lib/cards';
 import { groupBy } from '../../lib/collections';
 import type { BuiltinDeck } from '../../lib/content';
-import { getDeckNameKey } from '../../lib/decks';
+import { getDeckCardKey, getDeckNameKey } from '../../lib/decks';
 import type { DeckCard, UserDeck } from '../../lib/records';
 import type { RootState } from '../store';
 
@@ -53,6 +53,10 @@ export function selectDeckWordIds(state: RootState, deckId: string): readonly st
   return selectWordIdsByUserDeck(state).get(deckId) ?? NO_WORD_IDS;
 }
 
+export function selectIsInUserDeck(state: RootState, deckId: string, wordId: string): boolean {
+  return state.userData.deckCards.get(getDeckCardKey({ deckId, wordId })) !== undefined;
+}
+
 export function selectIsDeckStarted(state: RootState, deckId: string): boolean {
   return state.userData.studyState.startedDeckIds.includes(deckId);
 }
@@ -68,4 +72,12 @@ export function selectTakenDeckNames(state: RootState, exceptDeckId?: string): S
   const builtinNames = state.content.catalog.getDecks().flatMap(deck => [deck.name, deck.nameEs]);
   const userDecks = selectUserDecks(state).filter(deck => deck.id !== exceptDeckId);
   return new Set([...builtinNames, ...userDecks.map(deck => deck.name)].map(getDeckNameKey));
+}
+
+export function selectDecksOfWord(state: RootState, wordId: string): Deck[] {
+  const { catalog } = state.content;
+  return [
+    ...catalog.getDecks().filter(deck => catalog.getDeckWordIds(deck.id).includes(wordId)),
+    ...selectUserDecks(state).filter(deck => selectIsInUserDeck(state, deck.id, wordId)),
+  ];
 }

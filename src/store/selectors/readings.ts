@@ -2,7 +2,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { isUnderstood } from '../../lib/cards';
-import { getComprehension, type WordCounts } from '../../lib/reading/comprehension';
+import {
+  findWordsToLearn,
+  getComprehension,
+  type WordCounts,
+  type WordsToLearn,
+} from '../../lib/reading/comprehension';
 import type { StoredReading } from '../../services/storage/userData';
 import type { RootState } from '../store';
 
@@ -22,3 +27,7 @@ export const selectComprehension = createSelector(
   (cards, counts): number | null =>
     getComprehension(counts, cardId => isUnderstood(cards.get(cardId))),
 );
+
+export function selectWordsToLearn(state: RootState, counts: WordCounts): WordsToLearn {
+  return findWordsToLearn(counts, cardId => isUnderstood(state.userData.cards.get(cardId)));
+}

@@ -1,0 +1,51 @@
+// The text of the Library tab and its grammar and chengyu screens.
+import { defineMessages } from '../defineMessages';
+
+export const library = defineMessages(
+  {
+    segments: {
+      vocabulary: 'Vocabulary',
+      decks: 'Decks',
+      grammar: 'Grammar',
+      chengyu: 'Chengyu',
+    },
+    searchWords: 'Hanzi, pinyin or meaning',
+    searchGrammar: 'Search grammar',
+    searchChengyu: 'Search chengyu',
+    level: 'Level',
+    allLevels: 'All levels',
+    category: 'Category',
+    allCategories: 'All categories',
+    starred: 'Starred',
+    noResultsTitle: 'Nothing found',
+    noResultsMessage: 'Try another spelling or fewer filters.',
+    noStarredMessage: 'Tap the star beside a word to keep it here.',
+    pattern: 'Pattern',
+    literalMeaning: 'Literal meaning',
+    figurativeMeaning: 'Figurative meaning',
+    story: 'Story',
+  },
+  {
+    segments: {
+      vocabulary: 'Vocabulario',
+      decks: 'Mazos',
+      grammar: 'Gramática',
+      chengyu: 'Chengyu',
+    },
+    searchWords: 'Hanzi, pinyin o significado',
+    searchGrammar: 'Buscar en la gramática',
+    searchChengyu: 'Buscar un chengyu',
+    level: 'Nivel',
+    allLevels: 'Todos los niveles',
+    category: 'Categoría',
+    allCategories: 'Todas las categorías',
+    starred: 'Favoritas',
+    noResultsTitle: 'Sin resultados',
+    noResultsMessage: 'Prueba a escribirlo de otra forma o quita algún filtro.',
+    noStarredMessage: 'Toca la estrella junto a una palabra para guardarla aquí.',
+    pattern: 'Estructura',
+    literalMeaning: 'Significado literal',
+    figurativeMeaning: 'Significado figurado',
+    story: 'Historia',
+  },
+);

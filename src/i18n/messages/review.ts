@@ -1,0 +1,58 @@
+// The text of the review and its summary.
+import { defineMessages } from '../defineMessages';
+import { english, spanish } from '../format';
+
+export const review = defineMessages(
+  {
+    showAnswer: 'Show answer',
+    alreadyKnown: 'I already know this',
+    undoLast: 'Undo last answer',
+    ratings: {
+      1: 'Again',
+      2: 'Hard',
+      3: 'Good',
+      4: 'Easy',
+    },
+    intervalMinutes: (count: number) => `${count} min`,
+    intervalDays: (count: number) => english.formatCount(count, 'day', 'days'),
+    intervalYears: (count: number) => english.formatCount(count, 'year', 'years'),
+    notThisReading: 'Not',
+    summaryTitle: 'Summary',
+    correct: 'correct',
+    reviewed: 'Reviewed',
+    markedKnown: 'Marked known',
+    nextDue: 'Next due',
+    nothingScheduled: 'nothing scheduled',
+    missedWords: 'Words you missed',
+    nothingDueTitle: 'Nothing to review right now',
+    nothingDueMessage: 'No card is due, and no new card is left for today.',
+    goOnNow: (count: number) => `Go on now with ${english.formatCount(count, 'card', 'cards')}`,
+    backToToday: 'Back to Today',
+  },
+  {
+    showAnswer: 'Mostrar la respuesta',
+    alreadyKnown: 'Ya me la sé',
+    undoLast: 'Deshacer la última respuesta',
+    ratings: {
+      1: 'Otra vez',
+      2: 'Difícil',
+      3: 'Bien',
+      4: 'Fácil',
+    },
+    intervalMinutes: count => `${count} min`,
+    intervalDays: count => spanish.formatCount(count, 'día', 'días'),
+    intervalYears: count => spanish.formatCount(count, 'año', 'años'),
+    notThisReading: 'No es',
+    summaryTitle: 'Resumen',
+    correct: 'de aciertos',
+    reviewed: 'Repasadas',
+    markedKnown: 'Marcadas como sabidas',
+    nextDue: 'Próximo repaso',
+    nothingScheduled: 'nada programado',
+    missedWords: 'Palabras falladas',
+    nothingDueTitle: 'No hay nada que repasar ahora',
+    nothingDueMessage: 'No hay tarjetas pendientes ni quedan nuevas para hoy.',
+    goOnNow: count => `Seguir ahora con ${spanish.formatCount(count, 'tarjeta', 'tarjetas')}`,
+    backToToday: 'Volver a Hoy',
+  },
+);

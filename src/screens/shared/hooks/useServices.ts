@@ -1,0 +1,12 @@
+// Gives screens the services that the entry point handed in.
+import { createContext, useContext } from 'react';
+
+import type { Services } from '../../../services/types';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices called outside ServicesContext');
+  return services;
+}
