@@ -34,9 +34,8 @@ function scoreReading(
   const entries = word.entries.filter(entry => isSimplified || entry.traditional === spelling);
   const fullEntries = entries.filter(entry => !isMinorEntry(entry));
   return [
-    Number(defaultWords.has(word) && isSimplified),
-    Number(fullEntries.length > 0 || (isSimplified && word.row !== undefined)),
     Number(defaultWords.has(word)),
+    Number(fullEntries.length > 0 || (isSimplified && word.row !== undefined)),
     Number(word.row !== undefined),
     getReadingShare(word, sources) ?? 0,
     fullEntries.filter(entry => !isProperName(entry)).flatMap(entry => entry.senses).length,

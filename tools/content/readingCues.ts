@@ -16,7 +16,11 @@ export interface ReadingCue {
   isDefault: boolean;
 }
 
+/** Matches every neighbour, so that a row can be a fallback that leaves the ranking unchanged. */
+const ANY_NEIGHBOR = '@any';
+
 function isValidItem(item: string, edgePattern: RegExp, wordList: WordList): boolean {
+  if (item === ANY_NEIGHBOR) return true;
   if (item.startsWith('@')) return TOKEN_CLASSES.some(tokenClass => tokenClass === item);
   if (item.includes('*')) return edgePattern.test(item);
   return !containsHan(item) || wordList.findByHanzi(item).length > 0;
@@ -32,6 +36,10 @@ function addTraditionalForms(items: readonly string[], wordList: WordList): stri
       .map(entry => item.replace(hanzi, entry.traditional));
   });
   return [...new Set([...items, ...traditionalItems])];
+}
+
+function resolveItems(items: readonly string[], wordList: WordList): string[] {
+  return items.includes(ANY_NEIGHBOR) ? [] : addTraditionalForms(items, wordList);
 }
 
 export function resolveReadingCues(
@@ -55,8 +63,8 @@ export function resolveReadingCues(
     return {
       hanzi: row.hanzi,
       word,
-      before: addTraditionalForms(row.before, wordList),
-      after: addTraditionalForms(row.after, wordList),
+      before: resolveItems(row.before, wordList),
+      after: resolveItems(row.after, wordList),
       isDefault: row.before.length === 0 && row.after.length === 0,
     };
   });
