@@ -26,8 +26,9 @@ export function isCorrectOrder(example: Example, tiles: readonly string[]): bool
 /** Returns undefined if the tile count is out of range, or if the example repeats one word. */
 function shuffleTiles(example: Example, random: RandomSource): string[] | undefined {
   const shuffled = shuffleItems(getOrderedTiles(example), random);
-  if (shuffled.length < TILE_COUNT_RANGE.min || shuffled.length > TILE_COUNT_RANGE.max)
+  if (shuffled.length < TILE_COUNT_RANGE.min || shuffled.length > TILE_COUNT_RANGE.max) {
     return undefined;
+  }
   const rotated = [...shuffled.slice(1), shuffled[0]];
   return [shuffled, rotated].find(tiles => !isCorrectOrder(example, tiles));
 }

@@ -33,7 +33,7 @@ export function BlankedWord({
             accessible
             role="img"
             aria-label={practice.blank}
-            className="rounded-lg border-2 border-dashed border-outline"
+            className="mt-1.5 rounded-lg border-2 border-dashed border-outline"
             style={{ width: size, height: size }}
           />
         ) : (

@@ -8,7 +8,6 @@ import { Hanzi } from '../../../components/Hanzi';
 import { Reveal } from '../../../components/Reveal';
 import { StyledText } from '../../../components/StyledText';
 import { useMessages } from '../../../i18n/useMessages';
-import type { Example } from '../../../lib/content';
 import { getGlossLanguages } from '../../../lib/glosses';
 import type { Outcome } from '../../../lib/practice/round';
 import { isCorrectOrder, type SentenceQuestion } from '../../../lib/practice/sentence';
@@ -20,31 +19,13 @@ import type { ExerciseProps } from './QuestionSequence';
 import { CheckedSentence, PlacedTiles } from './SentenceAnswer';
 import { Tile } from './Tile';
 
-function Translations({ example }: { example: Example }): ReactElement {
-  const languages = getGlossLanguages(useAppSelector(selectSettings));
-  return (
-    <View testID="translations" className="grow justify-center gap-1">
-      {languages.map((language, index) => (
-        <StyledText
-          key={language}
-          accessibilityLanguage={language}
-          variant={index === 0 ? 'title' : 'body'}
-          color={index === 0 ? 'ink' : 'inkSoft'}
-          className="text-center"
-        >
-          {example[language]}
-        </StyledText>
-      ))}
-    </View>
-  );
-}
-
 export function SentenceExercise({
   question: { example, tiles },
   progress,
   onContinue,
 }: ExerciseProps<SentenceQuestion>): ReactElement {
   const { practice } = useMessages();
+  const [language] = getGlossLanguages(useAppSelector(selectSettings));
   const [placedIndexes, setPlacedIndexes] = useState<number[]>([]);
   const [isChecked, setIsChecked] = useState(false);
   const placedTiles = placedIndexes.map(index => tiles[index]);
@@ -89,7 +70,16 @@ export function SentenceExercise({
         </View>
       ) : (
         <>
-          <Translations example={example} />
+          <View className="grow justify-center">
+            <StyledText
+              testID="translation"
+              accessibilityLanguage={language}
+              variant="title"
+              className="text-center"
+            >
+              {example[language]}
+            </StyledText>
+          </View>
           <PlacedTiles tiles={placedTiles} onRemove={index => toggleTile(placedIndexes[index])} />
           <View
             role="group"
