@@ -71,8 +71,9 @@ test('acceptance check 12: five pairs appear, each correct pair disappears, and 
   const tiles = page.getByRole('checkbox', { includeHidden: true });
   for (const pair of await findPairs(page)) {
     await matchPairs([pair]);
-    for (const text of pair.texts)
+    for (const text of pair.texts) {
       await expect(tiles.getByText(text, { exact: true })).toBeHidden();
+    }
   }
   await expect(page.getByRole('heading', { name: 'Score' })).toBeVisible();
   await expect(getShownText(page, '5 / 5')).toBeVisible();
