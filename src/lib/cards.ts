@@ -31,3 +31,7 @@ export function isUnstudied(card: CardState | undefined): boolean {
 export function isOnStep(card: CardState): boolean {
   return card.state === 'learning' || card.state === 'relearning';
 }
+
+export function hasFlagOrAnnotation(card: CardState): boolean {
+  return card.starred || card.known || card.note !== undefined || card.sentence !== undefined;
+}

@@ -32,19 +32,22 @@ export function createCursor(queue: StudyQueue, studyDay: number, isBatch: boole
 
 function findDueStepIds(cursor: Cursor, cards: CardCollection, now: number): string[] {
   const stepCards = cursor.stepIds.flatMap(wordId => cards.get(wordId) ?? []);
-  const dueCards = stepCards.filter(card => getDueTime(card) <= now);
+  const dueCards = stepCards.filter(card => !card.known && getDueTime(card) <= now);
   return sortWordIds(dueCards, getDueTime);
 }
 
+/** Skips the words that were marked known after the cursor was created. */
 export function advanceCursor(cursor: Cursor, cards: CardCollection, now: number): Cursor {
   const [dueStepId] = findDueStepIds(cursor, cards, now);
   if (dueStepId !== undefined) {
     const stepIds = cursor.stepIds.filter(wordId => wordId !== dueStepId);
     return { ...cursor, currentId: dueStepId, stepIds };
   }
-  const { queuedIds, nextIndex } = cursor;
-  if (nextIndex === queuedIds.length) return { ...cursor, currentId: undefined };
-  return { ...cursor, currentId: queuedIds[nextIndex], nextIndex: nextIndex + 1 };
+  const { queuedIds } = cursor;
+  let index = cursor.nextIndex;
+  while (index < queuedIds.length && cards.get(queuedIds[index])?.known) index++;
+  if (index === queuedIds.length) return { ...cursor, currentId: undefined, nextIndex: index };
+  return { ...cursor, currentId: queuedIds[index], nextIndex: index + 1 };
 }
 
 /** Queues each waiting step once, ahead of its due time. */

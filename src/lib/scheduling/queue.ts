@@ -1,11 +1,11 @@
 // Decides which cards to study. Today's counts, the review and the reminders all come from here.
 import { isOnStep, isUnstudied } from '../cards';
 import type { Allowance, CardState } from '../records';
-import { getCurrentAllowance } from './allowance';
+import { countUsedAllowance } from './allowance';
 import { getRetrievability } from './grading';
 import { getStudyDay, getStudyDayStart } from './studyDay';
 
-export const FORECAST_DAYS = 7;
+const FORECAST_DAYS = 7;
 
 export interface CardCollection {
   get(wordId: string): CardState | undefined;
@@ -52,22 +52,10 @@ export function sortWordIds(cards: CardState[], getKey: (card: CardState) => num
     .map(({ wordId }) => wordId);
 }
 
-/** The stored allowance misses cards that an import brought, so today's cards are counted too. */
-function countUsedAllowance({ cards, allowance, now }: QueueInput): number {
-  const today = getStudyDay(now);
-  const dayStart = getStudyDayStart(today);
-  const dayEnd = getStudyDayStart(today + 1);
-  let introducedCount = 0;
-  for (const card of cards.values()) {
-    if (card.firstReview === undefined) continue;
-    const time = Date.parse(card.firstReview);
-    if (time >= dayStart && time < dayEnd) introducedCount++;
-  }
-  return Math.max(introducedCount, getCurrentAllowance(allowance, today).usedCount);
-}
-
 function selectNewIds(input: QueueInput): string[] {
-  const remainingCount = input.dailyNew - countUsedAllowance(input);
+  const today = getStudyDay(input.now);
+  const usedCount = countUsedAllowance(input.allowance, input.cards.values(), today);
+  const remainingCount = input.dailyNew - usedCount;
   const newIds = new Set<string>();
   for (const deckWordIds of input.newCardDecks) {
     for (const wordId of deckWordIds) {

@@ -21,7 +21,7 @@ export function createKnownChanges(
   now: number,
 ): CardState[] {
   const knownChangedAt = formatTimestamp(now);
-  return wordIds
+  return [...new Set(wordIds)]
     .map(wordId => getOrCreateCard(state, wordId, now))
     .filter(card => card.known !== known)
     .map(card => ({ ...card, known, knownChangedAt }));

@@ -1,8 +1,8 @@
 // Commands of the review session. Every answer is stored before the next card is shown.
-import { createNewCard, isOnStep } from '../../lib/cards';
+import { createNewCard, hasFlagOrAnnotation, isOnStep } from '../../lib/cards';
 import { createRandomId } from '../../lib/ids';
 import type { CardState, Rating, ReviewLog } from '../../lib/records';
-import { consumeAllowance, getCurrentAllowance } from '../../lib/scheduling/allowance';
+import { consumeAllowance, refreshAllowance } from '../../lib/scheduling/allowance';
 import {
   advanceCursor,
   createCursor,
@@ -13,7 +13,7 @@ import { gradeCard } from '../../lib/scheduling/grading';
 import { getStudyDay } from '../../lib/scheduling/studyDay';
 import { selectQueue } from '../selectors/queue';
 import { selectCard } from '../selectors/words';
-import { reviewChanged, type ReviewScope, type ReviewSession } from '../slices';
+import { reviewChanged, type ReviewAnswer, type ReviewScope, type ReviewSession } from '../slices';
 import type { Command, RootState } from '../store';
 import { createKnownChanges, getOrCreateCard } from './cards';
 import { setDeckStarted } from './decks';
@@ -64,7 +64,7 @@ function getCursorAfterAnswer(
   if (getStudyDay(now) !== cursor.studyDay && !scope.isBatch) {
     return createFirstCursor(state, { deckId: scope.deckId }, now);
   }
-  const stepIds = isOnStep(card) && !card.known ? [...cursor.stepIds, card.wordId] : cursor.stepIds;
+  const stepIds = isOnStep(card) ? [...cursor.stepIds, card.wordId] : cursor.stepIds;
   return advanceCursor({ ...cursor, stepIds }, state.userData.cards, now);
 }
 
@@ -127,22 +127,25 @@ export function markCurrentCardKnown(shownCursor: Cursor): Command {
   };
 }
 
+/** Reverts only what `answer` changed, so a star or a note that was added since then stays. */
+function revertAnswer(card: CardState, answer: ReviewAnswer, now: number): CardState {
+  const previousCard = answer.previousCard ?? createNewCard(card.wordId, now);
+  const { known, knownChangedAt } = answer.log ? card : previousCard;
+  const { starred, starredChangedAt, note, sentence } = card;
+  return { ...previousCard, known, knownChangedAt, starred, starredChangedAt, note, sentence };
+}
+
 export function undoLastAnswer(): Command {
   return (dispatch, getState, { clock }) => {
     const { review, userData } = getState();
     const answer = review?.answers[review.answers.length - 1];
     if (!review || !answer) return;
-    const { wordId, previousCard } = answer;
-    // The star is not part of the answer, so a star set since then stays.
-    const { starred, starredChangedAt } = getOrCreateCard(getState(), wordId, clock.getTime());
-    const card = {
-      ...(previousCard ?? createNewCard(wordId, clock.getTime())),
-      starred,
-      starredChangedAt,
-    };
+    const now = clock.getTime();
+    const card = revertAnswer(getOrCreateCard(getState(), answer.wordId, now), answer, now);
+    const keepsCard = answer.previousCard !== undefined || hasFlagOrAnnotation(card);
     dispatch(
       commitChanges({
-        ...(previousCard || starred ? { put: { cards: [card] } } : { remove: { cards: [wordId] } }),
+        ...(keepsCard ? { put: { cards: [card] } } : { remove: { cards: [card.wordId] } }),
         removedLogId: answer.log?.id,
         studyState: { ...userData.studyState, allowance: answer.previousAllowance },
       }),
@@ -152,12 +155,13 @@ export function undoLastAnswer(): Command {
   };
 }
 
-/** Stores that the clock is on an earlier day, so that the day after it gets its own allowance. */
+/** Stores the study day that the clock shows. A clock set back is detected by comparing with it. */
 export function recordClockSetBack(): Command {
   return (dispatch, getState, { clock }) => {
-    const { studyState } = getState().userData;
-    const allowance = getCurrentAllowance(studyState.allowance, getStudyDay(clock.getTime()));
-    if (allowance === studyState.allowance || allowance.studyDays.length === 1) return;
+    const { cards, studyState } = getState().userData;
+    const studyDay = getStudyDay(clock.getTime());
+    const allowance = refreshAllowance(studyState.allowance, cards.values(), studyDay);
+    if (allowance === studyState.allowance) return;
     dispatch(commitChanges({ studyState: { ...studyState, allowance } }));
   };
 }
