@@ -2,25 +2,25 @@
 import type { InputProblem } from './inputError';
 import { MAX_DECK_NAME_LENGTH } from './limits';
 import type { DeckCard } from './records';
-import { countCodePoints, takeCodePoints } from './text';
+import { countCodePoints, removeInvisibleCharacters, takeCodePoints } from './text';
 
 export function getDeckCardKey({ deckId, wordId }: Pick<DeckCard, 'deckId' | 'wordId'>): string {
   return `${deckId}\n${wordId}`;
 }
 
-/** Two names clash if their keys are equal. */
+/** Two names clash if their keys are equal: if they look the same, apart from case and spacing. */
 export function getDeckNameKey(name: string): string {
-  return name.trim().normalize('NFC').toLowerCase();
+  return removeInvisibleCharacters(name).trim().replace(/\s+/g, ' ').normalize('NFC').toLowerCase();
 }
 
 export function findDeckNameProblem(
   name: string,
   takenKeys: ReadonlySet<string>,
 ): InputProblem | undefined {
-  const length = countCodePoints(name.trim());
-  if (length === 0) return { code: 'deckNameEmpty' };
-  if (length > MAX_DECK_NAME_LENGTH) return { code: 'deckNameTooLong' };
-  return takenKeys.has(getDeckNameKey(name)) ? { code: 'deckNameTaken' } : undefined;
+  const key = getDeckNameKey(name);
+  if (key === '') return { code: 'deckNameEmpty' };
+  if (countCodePoints(name.trim()) > MAX_DECK_NAME_LENGTH) return { code: 'deckNameTooLong' };
+  return takenKeys.has(key) ? { code: 'deckNameTaken' } : undefined;
 }
 
 /** Returns `name` within the length limit, with a suffix such as " (2)" if it is taken. */

@@ -113,8 +113,9 @@ export function addToDeck(deckId: string, entries: readonly DeckEntry[]): Comman
 
 export function removeFromDeck(deckId: string, wordId: string): Command {
   return (dispatch, getState, { clock }) => {
-    if (selectDeckWordIds(getState(), deckId).length <= 1)
+    if (selectDeckWordIds(getState(), deckId).length <= 1) {
       throw new InputError({ code: 'deckEmpty' });
+    }
     const deck = {
       ...getUserDeck(getState(), deckId),
       updatedAt: formatTimestamp(clock.getTime()),
@@ -136,11 +137,14 @@ export function renameDeck(deckId: string, name: string): Command {
 /** The cards' schedules are kept. */
 export function deleteDeck(deckId: string): Command {
   return (dispatch, getState) => {
-    const deckCards = selectDeckCardsByDeck(getState()).get(deckId) ?? [];
+    const { id } = getUserDeck(getState(), deckId);
+    const deckCards = selectDeckCardsByDeck(getState()).get(id) ?? [];
+    const studyState = applyDeckStarted(getState().userData.studyState, id, false);
+    const lastDeckId = studyState.lastDeckId === id ? undefined : studyState.lastDeckId;
     dispatch(
       commitChanges({
-        remove: { decks: [deckId], deckCards: deckCards.map(getDeckCardKey) },
-        studyState: applyDeckStarted(getState().userData.studyState, deckId, false),
+        remove: { decks: [id], deckCards: deckCards.map(getDeckCardKey) },
+        studyState: { ...studyState, lastDeckId },
       }),
     );
   };
