@@ -2,7 +2,7 @@
 
 /**
  * Runs a redundant write or a clean-up. The change itself is already durable, so a failure here must
- * not be reported as a failed save; the next launch completes the step.
+ * not be reported as a failed save; a later launch, read or compaction completes the step.
  */
 export function runAfterCommit(description: string, step: () => void): void {
   try {

@@ -1,7 +1,8 @@
 // One complete set of the learner's data: a journal, a log archive and the texts.
+import type { ReviewLog } from '../../lib/records';
 import { replayLogs } from '../../lib/scheduling/replay';
 import { runAfterCommit } from './afterCommit';
-import type { Damage, DamageListener } from './damage';
+import type { DamageListener } from './damage';
 import { Journal } from './journal';
 import type { KeyValueDatabase } from './keyValue';
 import { LogArchive } from './logArchive';
@@ -15,6 +16,14 @@ import {
   type UserData,
 } from './userData';
 
+/** One each for the live generation, the one that an undo restores, and one being written. */
+export const SLOTS = ['a', 'b', 'c'];
+const STORE_KINDS = ['journal', 'logs', 'bodies', 'word-counts'] as const;
+
+export function getStoreName(slot: string, kind: (typeof STORE_KINDS)[number]): string {
+  return `${slot}-${kind}`;
+}
+
 export class Generation {
   readonly slot: string;
   readonly journal: Journal;
@@ -27,8 +36,8 @@ export class Generation {
   constructor(database: KeyValueDatabase, slot: string, onDamage: DamageListener) {
     this.slot = slot;
     this.onDamage = onDamage;
-    this.stores = ['journal', 'logs', 'bodies', 'word-counts'].map(
-      name => new MirroredStore(database, `${slot}-${name}`, () => onDamage('repaired')),
+    this.stores = STORE_KINDS.map(
+      kind => new MirroredStore(database, getStoreName(slot, kind), () => onDamage('repaired')),
     );
     const [journalStore, logStore, bodyStore, wordCountStore] = this.stores;
     this.journal = new Journal(journalStore);
@@ -36,16 +45,29 @@ export class Generation {
     this.texts = new TextStore(bodyStore, wordCountStore, onDamage);
   }
 
-  load(): void {
-    const damages: Damage[] = [];
-    const { entries, logArchive } = this.journal.load(damage => damages.push(damage));
-    this.logs.setCommittedState(logArchive ?? this.logs.recoverState());
+  /** False for an unused slot, and for a first launch that stopped before its checkpoint. */
+  hasRecords(): boolean {
+    return this.journal.countStoredEntries() > 1 || this.logs.hasStoredChunks();
+  }
+
+  load(): { isComplete: boolean } {
+    const { entries, logArchive, losses } = this.journal.load();
+    if (logArchive) this.logs.setCommittedState(logArchive);
+    else this.logs.recoverChunks();
     entries.forEach(entry => this.applyInMemory(entry));
-    if (damages.length === 0) return;
-    damages.forEach(damage => this.onDamage(damage));
+    if (losses.length === 0) return { isComplete: true };
+    losses.forEach(loss => this.onDamage(loss));
+    this.logs.recountLogs();
     this.rebuildMissingCards();
-    // Compaction closes the gaps, so the same loss is not reported on every launch.
-    runAfterCommit('compaction after damage', () => this.compact());
+    this.compactAfterLoss();
+    return { isComplete: false };
+  }
+
+  listLogChunkReaders(): (() => ReviewLog[])[] {
+    return this.logs.listChunkReaders(() => {
+      this.logs.recountLogs();
+      this.compactAfterLoss();
+    });
   }
 
   commit(changes: ChangeSet): void {
@@ -64,15 +86,24 @@ export class Generation {
     this.logs.setCommittedState(logArchive);
   }
 
-  /** The journal goes first, so that a partly deleted generation never looks complete. */
+  removeUnreferencedTexts(): void {
+    const bodyKeys = Array.from(this.data.readings.values(), reading => reading.bodyKey);
+    this.texts.removeUnreferenced(new Set(bodyKeys));
+  }
+
   delete(): void {
     this.stores.forEach(store => store.delete());
   }
 
+  /** Compaction closes the gaps, so the same loss is not reported again. */
+  private compactAfterLoss(): void {
+    runAfterCommit('compaction after a loss', () => this.compact());
+  }
+
   private rebuildMissingCards(): void {
-    const orphanedLogs = this.logs
-      .listChunkReaders()
-      .flatMap(readChunk => readChunk().filter(log => !this.data.cards.get(log.wordId)));
+    const orphanedLogs = this.listLogChunkReaders().flatMap(readChunk =>
+      readChunk().filter(log => !this.data.cards.get(log.wordId)),
+    );
     this.applyInMemory({ put: { cards: replayLogs(orphanedLogs, this.data.settings.retention) } });
   }
 }

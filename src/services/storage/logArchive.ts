@@ -8,7 +8,7 @@ import type { ChangeSet } from './userData';
 
 export const LOGS_PER_CHUNK = 1000;
 
-/** Stored in the journal's head, so a chunk counts only once the head has been written. */
+/** Stored in the journal's head, so a chunk counts only once its checkpoint has been written. */
 export interface LogArchiveState {
   chunkCount: number;
   logCount: number;
@@ -27,22 +27,39 @@ export class LogArchive {
     this.onDamage = onDamage;
   }
 
+  /** Includes damaged and uncommitted chunks. */
+  hasStoredChunks(): boolean {
+    return this.store.listNumericKeys().length > 0;
+  }
+
   /** Adopts the state of a head that is stored. */
   setCommittedState(state: LogArchiveState): void {
     this.state = state;
     this.pendingLogs.clear();
   }
 
-  /** Derives the state from the chunks themselves, after the head was lost. */
-  recoverState(): LogArchiveState {
-    const state: LogArchiveState = { chunkCount: 0, logCount: 0, removedIds: [] };
-    for (const index of this.store.listNumericKeys()) {
-      const chunk = this.store.read<ReviewLog[]>(String(index));
-      if (!chunk) continue;
-      state.chunkCount = index + 1;
-      state.logCount += chunk.length;
+  /** Adopts every readable chunk, after the head was lost. `recountLogs` must follow. */
+  recoverChunks(): void {
+    const indexes = this.store.listNumericKeys().reverse();
+    const lastIndex = indexes.find(index => this.readChunk(index).length > 0) ?? -1;
+    this.setCommittedState({ chunkCount: lastIndex + 1, logCount: 0, removedIds: [] });
+  }
+
+  /** Reads every chunk, reports missing logs, and makes the state agree with the remaining ones. */
+  recountLogs(): void {
+    const { chunkCount } = this.state;
+    const previouslyRemovedIds = new Set(this.state.removedIds);
+    const state: LogArchiveState = { chunkCount, logCount: 0, removedIds: [] };
+    for (let index = 0; index < chunkCount; index++) {
+      for (const { id } of this.readChunk(index)) {
+        state.logCount++;
+        if (previouslyRemovedIds.has(id)) state.removedIds.push(id);
+        // A recovered chunk can hold logs whose journal entries were not removed yet.
+        this.pendingLogs.delete(id);
+      }
     }
-    return state;
+    if (state.logCount < this.state.logCount) this.onDamage('logs');
+    this.state = state;
   }
 
   applyChanges({ addedLog, removedLogId }: ChangeSet): void {
@@ -64,15 +81,27 @@ export class LogArchive {
     return { chunkCount: chunkCount + chunks.length, logCount: logCount + logs.length, removedIds };
   }
 
-  /** Returns one reader per chunk, so that the caller never holds the whole log. */
-  listChunkReaders(): (() => ReviewLog[])[] {
+  /**
+   * Returns one reader per chunk, so that the caller never holds the whole log. Call each once, in
+   * order: the last one calls `onLogsMissing` if the chunks held fewer logs than were archived.
+   */
+  listChunkReaders(onLogsMissing: () => void): (() => ReviewLog[])[] {
     const pendingLogs = [...this.pendingLogs.values()];
-    const skippedIds = new Set([...this.state.removedIds, ...this.pendingLogs.keys()]);
+    const removedIds = new Set(this.state.removedIds);
+    let unreadCount = this.state.logCount;
     const readers = Array.from({ length: this.state.chunkCount }, (_, index) => () => {
-      const chunk = this.store.read<ReviewLog[]>(String(index));
-      if (!chunk) this.onDamage('logs');
-      return chunk?.filter(log => !skippedIds.has(log.id)) ?? [];
+      const chunk = this.readChunk(index);
+      unreadCount -= chunk.length;
+      return chunk.filter(log => !removedIds.has(log.id));
     });
-    return [...readers, () => pendingLogs];
+    const readPendingLogs = (): ReviewLog[] => {
+      if (unreadCount > 0) onLogsMissing();
+      return pendingLogs;
+    };
+    return [...readers, readPendingLogs];
+  }
+
+  private readChunk(index: number): ReviewLog[] {
+    return this.store.read<ReviewLog[]>(String(index)) ?? [];
   }
 }

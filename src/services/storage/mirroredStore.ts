@@ -7,6 +7,11 @@ import type { KeyValueDatabase, KeyValueStore } from './keyValue';
 /** A stored value is "<checksum>:<revision>:<json>". */
 const HEADER = /^(-?\d+):(\d+):/;
 const COPY_NAMES = ['primary', 'mirror'];
+/**
+ * On Hermes the checksum costs seven times as much as JSON.parse. So above this length, a value on
+ * which the two separate files agree is taken to be intact.
+ */
+const MAX_ALWAYS_VERIFIED_LENGTH = 4096;
 
 interface Envelope {
   stored: string;
@@ -28,8 +33,10 @@ function parseEnvelope(stored: string | undefined): Envelope | undefined {
 }
 
 function findNewestValidCopy(key: string, copies: (string | undefined)[]): Envelope | undefined {
-  // Two separate files that agree are intact. Comparing them is much faster than the checksum.
-  if (copies[0] === copies[1]) return parseEnvelope(copies[0]);
+  const [primary = '', mirror] = copies;
+  if (primary.length > MAX_ALWAYS_VERIFIED_LENGTH && primary === mirror) {
+    return parseEnvelope(primary);
+  }
   return copies
     .flatMap(stored => parseEnvelope(stored) ?? [])
     .filter(({ checksum, revision, json }) => checksum === computeChecksum(key, revision, json))
@@ -67,8 +74,7 @@ export class MirroredStore {
     const newest = findNewestValidCopy(key, storedCopies);
     this.getCopies().forEach((copy, index) => {
       if (!newest || storedCopies[index] === newest.stored) return;
-      runAfterCommit(`repair of ${key}`, () => copy.set(key, newest.stored));
-      this.onRepair();
+      this.runRepair(key, () => copy.set(key, newest.stored));
     });
     return parseJson(newest);
   }
@@ -81,6 +87,12 @@ export class MirroredStore {
     const stored = `${computeChecksum(key, revision, json)}:${revision}:${json}`;
     primary.set(key, stored);
     runAfterCommit(`mirror write of ${key}`, () => mirror.set(key, stored));
+  }
+
+  /** Writes `value`, which was derived from other records, as a repair unless it is stored already. */
+  restore(key: string, value: unknown): void {
+    if (JSON.stringify(this.read(key)) === JSON.stringify(value)) return;
+    this.runRepair(key, () => this.write(key, value));
   }
 
   remove(key: string): void {
@@ -102,6 +114,14 @@ export class MirroredStore {
   delete(): void {
     this.openedCopies = undefined;
     this.storeNames.forEach(name => this.database.deleteStore(name));
+  }
+
+  /** A repair that fails is tried again, and only then reported, on a later read. */
+  private runRepair(key: string, writeRecord: () => void): void {
+    runAfterCommit(`repair of ${key}`, () => {
+      writeRecord();
+      this.onRepair();
+    });
   }
 
   private readCopies(key: string): (string | undefined)[] {

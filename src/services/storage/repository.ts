@@ -1,54 +1,44 @@
-// The only access to the learner's stored data. docs/architecture.md describes the layout.
+// The only access to the learner's stored data. docs/storage.md describes the layout.
 // A root record names the live generation; an import or a reset writes another and then switches.
 import type { WordCounts } from '../../lib/reading/comprehension';
 import type { Reading, ReviewLog, Snapshot } from '../../lib/records';
 import { runAfterCommit } from './afterCommit';
-import type { DamageListener } from './damage';
-import { Generation } from './generation';
+import type { Damage, DamageListener } from './damage';
+import { Generation, SLOTS } from './generation';
 import type { KeyValueDatabase } from './keyValue';
-import { MirroredStore } from './mirroredStore';
-import type { ChangeSet, UserData } from './userData';
+import { createRoot, RootStore, type Root } from './rootStore';
+import { isEmptyUserData, type ChangeSet, type UserData } from './userData';
 import { writeSnapshot, type SnapshotWriteOptions } from './writeSnapshot';
 
-export const STORAGE_FORMAT_VERSION = 1;
+export { NewerFormatError } from './rootStore';
+
 /** The most journal entries that a launch should have to replay. */
 export const COMPACTION_THRESHOLD = 300;
-const ROOT_KEY = 'root';
-/** One each for the live generation, the one that an undo restores, and one being written. */
-const SLOTS = ['a', 'b', 'c'];
-
-interface Root {
-  formatVersion: number;
-  liveSlot: string;
-  undoSlot?: string;
-}
-
-export class NewerFormatError extends Error {}
 
 export class Repository {
   private readonly database: KeyValueDatabase;
-  private readonly rootStore: MirroredStore;
+  private readonly rootStore: RootStore;
   private onDamage: DamageListener = () => {};
+  private root: Root | undefined;
   private openedGeneration: Generation | undefined;
-  private undoSlot: string | undefined;
+  private isReplacing = false;
 
   constructor(database: KeyValueDatabase) {
     this.database = database;
-    this.rootStore = new MirroredStore(database, 'root', () => this.onDamage('repaired'));
+    this.rootStore = new RootStore(database, () => this.onDamage('repaired'));
   }
 
   /** Throws NewerFormatError, before any write, if a later version of the app stored the data. */
   open(onDamage: DamageListener): UserData {
+    const damages = new Set<Damage>();
+    this.onDamage = damage => damages.add(damage);
+    const root = this.rootStore.findNewest() ?? this.inferRoot();
+    const data = root ? this.openRoot(root) : this.reset();
+    // Completing an interrupted first launch or reset is not a repair of the learner's data.
+    if (isEmptyUserData(data)) damages.delete('repaired');
     this.onDamage = onDamage;
-    const version = this.rootStore.peek<Root>(ROOT_KEY)?.formatVersion ?? STORAGE_FORMAT_VERSION;
-    if (version > STORAGE_FORMAT_VERSION) {
-      throw new NewerFormatError(
-        `Stored format ${version} is newer than ${STORAGE_FORMAT_VERSION}`,
-      );
-    }
-    const root = this.rootStore.read<Root>(ROOT_KEY);
-    if (!root) return this.openWithoutRoot();
-    return this.adopt(this.loadGeneration(root.liveSlot), root.undoSlot);
+    damages.forEach(damage => onDamage(damage));
+    return data;
   }
 
   getUserData(): UserData {
@@ -57,16 +47,22 @@ export class Repository {
 
   /** Stores `changes` atomically. If it throws, neither the store nor the memory has changed. */
   commit(changes: ChangeSet): UserData {
+    this.throwIfReplacing();
     this.live.commit(changes);
-    if (changes.remove?.readings) this.removeUnreferencedTexts();
+    if (changes.remove?.readings) this.live.removeUnreferencedTexts();
     return this.live.data;
   }
 
   saveReading(reading: Reading, body: string, wordCounts: WordCounts): UserData {
+    // Corrections that were made in a body since lost can lie outside the new one.
+    const corrections = reading.corrections?.filter(({ end }) => end <= body.length);
     const bodyKey = this.live.texts.addBody(body);
-    this.live.commit({ put: { readings: [{ ...reading, bodyKey }] } });
-    this.live.texts.cacheWordCounts(bodyKey, wordCounts);
-    this.removeUnreferencedTexts();
+    try {
+      this.commit({ put: { readings: [{ ...reading, corrections, bodyKey }] } });
+      this.live.texts.cacheWordCounts(bodyKey, wordCounts);
+    } finally {
+      this.live.removeUnreferencedTexts();
+    }
     return this.live.data;
   }
 
@@ -87,7 +83,7 @@ export class Repository {
   }
 
   listLogChunkReaders(): (() => ReviewLog[])[] {
-    return this.live.logs.listChunkReaders();
+    return this.live.listLogChunkReaders();
   }
 
   /** Its cost grows with the number of cards, so call it while the learner is not waiting. */
@@ -98,29 +94,39 @@ export class Repository {
 
   /** Replaces all data atomically, and keeps the previous data for undoReplace. */
   async replaceAll(snapshot: Snapshot, options: SnapshotWriteOptions): Promise<UserData> {
-    const { device } = this.live.data;
+    this.throwIfReplacing();
+    const { data, slot } = this.live;
+    this.isReplacing = true;
     try {
       const generation = this.createEmptyGeneration();
-      await writeSnapshot(generation, snapshot, { ...device, isOnboarded: true }, options);
-      return this.switchTo(generation, device.isOnboarded ? this.live.slot : undefined);
+      await writeSnapshot(generation, snapshot, { ...data.device, isOnboarded: true }, options);
+      return this.switchTo(generation, isEmptyUserData(data) ? this.root?.undoSlot : slot);
     } catch (error) {
       // The usual cause is a full disk, which the partial generation would keep full.
       this.deleteUnusedGenerations();
       throw error;
+    } finally {
+      this.isReplacing = false;
     }
   }
 
   canUndoReplace(): boolean {
-    return this.undoSlot !== undefined;
+    return this.root?.undoSlot !== undefined;
   }
 
+  /** If the restored data is incomplete, the replaced data is kept for another undoReplace. */
   undoReplace(): UserData {
-    if (this.undoSlot === undefined) throw new Error('undoReplace called without an undoSlot');
-    return this.switchTo(this.loadGeneration(this.undoSlot), undefined);
+    this.throwIfReplacing();
+    const undoSlot = this.root?.undoSlot;
+    if (undoSlot === undefined) throw new Error('undoReplace called without an undoSlot');
+    const generation = this.createGeneration(undoSlot);
+    const { isComplete } = generation.load();
+    return this.switchTo(generation, isComplete ? undefined : this.live.slot);
   }
 
   /** Switches to empty data and deletes every other generation. */
   reset(): UserData {
+    this.throwIfReplacing();
     const generation = this.createEmptyGeneration();
     generation.compact();
     return this.switchTo(generation, undefined);
@@ -131,27 +137,32 @@ export class Repository {
     return this.openedGeneration;
   }
 
-  /** Handles a first launch, or the loss of both copies of the root. */
-  private openWithoutRoot(): UserData {
-    const [slot, otherSlot] = SLOTS.filter(name => this.createGeneration(name).journal.hasHead());
-    if (slot === undefined) return this.reset();
+  /** A commit during replaceAll would be lost, and another switch would share its slot. */
+  private throwIfReplacing(): void {
+    if (this.isReplacing) throw new Error('Write refused: replaceAll is in progress');
+  }
+
+  /** Handles the loss of the root and its replicas. Returns undefined on a first launch. */
+  private inferRoot(): Root | undefined {
+    const [slot, otherSlot] = SLOTS.filter(name => this.createGeneration(name).hasRecords());
     // With two generations the live one is unknown. Both are kept; undoReplace reaches the other.
-    this.onDamage(otherSlot === undefined ? 'repaired' : 'importOrder');
-    return this.switchTo(this.loadGeneration(slot), otherSlot);
+    if (otherSlot !== undefined) this.onDamage('importOrder');
+    return slot === undefined ? undefined : createRoot(undefined, slot, otherSlot);
+  }
+
+  private openRoot(root: Root): UserData {
+    const generation = this.createGeneration(root.liveSlot);
+    generation.load();
+    this.rootStore.restore(root);
+    return this.adopt(generation, root);
   }
 
   private createGeneration(slot: string): Generation {
     return new Generation(this.database, slot, damage => this.onDamage(damage));
   }
 
-  private loadGeneration(slot: string): Generation {
-    const generation = this.createGeneration(slot);
-    generation.load();
-    return generation;
-  }
-
   private listFreeSlots(): string[] {
-    return SLOTS.filter(slot => slot !== this.openedGeneration?.slot && slot !== this.undoSlot);
+    return SLOTS.filter(slot => slot !== this.root?.liveSlot && slot !== this.root?.undoSlot);
   }
 
   private createEmptyGeneration(): Generation {
@@ -160,20 +171,15 @@ export class Repository {
     return generation;
   }
 
-  /** The write of the root is the commit point of an import, an undo and a reset. */
   private switchTo(generation: Generation, undoSlot: string | undefined): UserData {
-    const root: Root = {
-      formatVersion: STORAGE_FORMAT_VERSION,
-      liveSlot: generation.slot,
-      undoSlot,
-    };
-    this.rootStore.write(ROOT_KEY, root);
-    return this.adopt(generation, undoSlot);
+    const root = createRoot(this.root, generation.slot, undoSlot);
+    this.rootStore.write(root);
+    return this.adopt(generation, root);
   }
 
-  private adopt(generation: Generation, undoSlot: string | undefined): UserData {
+  private adopt(generation: Generation, root: Root): UserData {
     this.openedGeneration = generation;
-    this.undoSlot = undoSlot;
+    this.root = root;
     this.deleteUnusedGenerations();
     return generation.data;
   }
@@ -182,10 +188,5 @@ export class Repository {
     for (const slot of this.listFreeSlots()) {
       runAfterCommit(`deletion of generation ${slot}`, () => this.createGeneration(slot).delete());
     }
-  }
-
-  private removeUnreferencedTexts(): void {
-    const bodyKeys = Array.from(this.live.data.readings.values(), reading => reading.bodyKey);
-    this.live.texts.removeUnreferenced(new Set(bodyKeys));
   }
 }

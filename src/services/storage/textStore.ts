@@ -11,7 +11,7 @@ export class TextStore {
   private readonly wordCounts: MirroredStore;
   private readonly onDamage: DamageListener;
   /** Spares an open text the comparison with its stored counts after every scroll. */
-  private readonly storedCounts = new WeakMap<WordCounts, string>();
+  private lastCached: { bodyKey: string; counts: WordCounts } | undefined;
 
   constructor(bodies: MirroredStore, wordCounts: MirroredStore, onDamage: DamageListener) {
     this.bodies = bodies;
@@ -38,11 +38,11 @@ export class TextStore {
   }
 
   cacheWordCounts(bodyKey: string, counts: WordCounts): void {
-    if (this.storedCounts.get(counts) === bodyKey) return;
+    if (this.lastCached?.bodyKey === bodyKey && this.lastCached.counts === counts) return;
     runAfterCommit('word count cache', () => {
       const isCurrent = JSON.stringify(this.readWordCounts(bodyKey)) === JSON.stringify(counts);
       if (!isCurrent) this.wordCounts.write(bodyKey, counts);
-      this.storedCounts.set(counts, bodyKey);
+      this.lastCached = { bodyKey, counts };
     });
   }
 

@@ -106,6 +106,11 @@ export function createEmptyUserData(): UserData {
   };
 }
 
+/** `isOnboarded` alone does not tell, because it is also false after the settings were lost. */
+export function isEmptyUserData(data: UserData): boolean {
+  return !data.device.isOnboarded && TABLE_NAMES.every(name => data[name].size === 0);
+}
+
 function applyTableChanges<Name extends TableName>(
   tables: Tables,
   name: Name,
