@@ -51,6 +51,13 @@ function chooseFlagSource(
   return local[flag] ? local : incoming;
 }
 
+/** A note has no time of change, so the lines of both are kept. */
+function mergeNotes(local: string | undefined, incoming: string | undefined): string | undefined {
+  if (local === undefined || incoming === undefined) return local ?? incoming;
+  const localLines = new Set(local.split('\n'));
+  return [local, ...incoming.split('\n').filter(line => !localLines.has(line))].join('\n');
+}
+
 function mergeCard(local: CardState, incoming: CardState): CardState {
   const isIncomingScheduleNewer =
     isLater(incoming.lastReview, local.lastReview) ||
@@ -63,7 +70,7 @@ function mergeCard(local: CardState, incoming: CardState): CardState {
     starredChangedAt,
     known,
     knownChangedAt,
-    note: local.note ?? incoming.note,
+    note: mergeNotes(local.note, incoming.note),
     sentence: local.sentence ?? incoming.sentence,
   };
 }
@@ -78,11 +85,14 @@ function mergeDecks(local: readonly UserDeck[], incoming: readonly UserDeck[]): 
   ]);
 }
 
+/** A user deck that the learner has paused on this phone stays paused. */
+function mergeStartedDeckIds(local: Snapshot, incoming: Snapshot): string[] {
+  const localDeckIds = new Set(local.userDecks.map(deck => deck.id));
+  const addedIds = incoming.studyState.startedDeckIds.filter(id => !localDeckIds.has(id));
+  return [...new Set([...local.studyState.startedDeckIds, ...addedIds])];
+}
+
 export function mergeSnapshots(local: Snapshot, incoming: Snapshot): Snapshot {
-  const startedDeckIds = [
-    ...local.studyState.startedDeckIds,
-    ...incoming.studyState.startedDeckIds,
-  ];
   return {
     cardStates: mergeRecords(local.cardStates, incoming.cardStates, card => card.wordId, mergeCard),
     reviewLogs: mergeRecords(
@@ -102,6 +112,6 @@ export function mergeSnapshots(local: Snapshot, incoming: Snapshot): Snapshot {
     userWords: mergeNewest(local.userWords, incoming.userWords),
     readings: mergeNewest(local.readings, incoming.readings),
     settings: local.settings,
-    studyState: { ...local.studyState, startedDeckIds: [...new Set(startedDeckIds)] },
+    studyState: { ...local.studyState, startedDeckIds: mergeStartedDeckIds(local, incoming) },
   };
 }

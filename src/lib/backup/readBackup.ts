@@ -12,6 +12,8 @@ import { OUTLINE_SCHEMA, RECORD_SCHEMAS, type ListName } from './schema';
 import { BACKUP_VERSION } from './writeBackup';
 
 const CHUNK_BYTES = BYTES_PER_MEGABYTE;
+/** A JSON object with at least two of these keys is taken to be a backup. */
+const IDENTIFYING_KEYS = ['version', 'exportedAt', 'cardStates'];
 
 export interface ByteSource {
   byteLength: number;
@@ -41,7 +43,7 @@ class RecordCollector {
     userWords: [],
     readings: [],
   };
-  firstInvalidPath: string | undefined;
+  private firstInvalidPath: string | undefined;
 
   addRecord(key: string, record: unknown): void {
     if (this.firstInvalidPath !== undefined || !Object.hasOwn(RECORD_SCHEMAS, key)) return;
@@ -49,6 +51,18 @@ class RecordCollector {
     const result = RECORD_SCHEMAS[key as ListName].safeParse(record);
     if (result.success) list.push(result.data);
     else this.firstInvalidPath = formatIssuePath([key, list.length], result.error);
+  }
+
+  checkRecords(outline: Record<ListName, unknown[]>): void {
+    if (this.firstInvalidPath !== undefined) {
+      throw new InputError({ code: 'backupInvalidValue', path: this.firstInvalidPath });
+    }
+    // Of a key that occurs twice, the outline has the last list and the collector has both.
+    for (const [listName, records] of Object.entries(this.lists)) {
+      if (records.length !== outline[listName as ListName].length) {
+        throw new InputError({ code: 'backupDuplicate', path: listName });
+      }
+    }
   }
 }
 
@@ -60,20 +74,22 @@ async function readOutline(
   const splitter = new RecordSplitter((key, record) => collector.addRecord(key, record));
   const progress = new Progress(Math.ceil(file.byteLength / CHUNK_BYTES), onProgress);
   const decode = createTextDecoder('utf-8', { code: 'backupNotUtf8' });
+  let firstCharacter: string | undefined;
   for (let offset = 0; offset < file.byteLength; offset += CHUNK_BYTES) {
     const bytes = await file.readBytes(offset, Math.min(CHUNK_BYTES, file.byteLength - offset));
     const text = decode(bytes, { stream: true });
-    if (offset === 0 && !text.trimStart().startsWith('{'))
-      throw new InputError({ code: 'notBackup' });
+    firstCharacter ??= text.trimStart()[0];
+    if (firstCharacter && firstCharacter !== '{') throw new InputError({ code: 'notBackup' });
     splitter.push(text);
     await progress.advance();
   }
-  if (splitter.isIncomplete()) throw new InputError({ code: 'backupTruncated' });
+  if (!firstCharacter || splitter.isIncomplete()) throw new InputError({ code: 'backupTruncated' });
+  // Ending the stream throws if a partial character remains.
+  decode(new Uint8Array());
   return splitter.parseOutline() as Record<string, unknown>;
 }
 
 export async function readBackup(file: ByteSource, onProgress: ProgressListener): Promise<Backup> {
-  if (file.byteLength === 0) throw new InputError({ code: 'backupTruncated' });
   if (file.byteLength > MAX_BACKUP_BYTES) {
     throw new InputError({ code: 'fileTooLarge', maxBytes: MAX_BACKUP_BYTES });
   }
@@ -82,8 +98,11 @@ export async function readBackup(file: ByteSource, onProgress: ProgressListener)
     throw error instanceof SyntaxError ? new InputError({ code: 'backupDamaged' }) : error;
   });
 
-  if (!('version' in outline) || !('exportedAt' in outline || 'cardStates' in outline)) {
+  if (IDENTIFYING_KEYS.filter(key => key in outline).length < 2) {
     throw new InputError({ code: 'notBackup' });
+  }
+  if (!('version' in outline)) {
+    throw new InputError({ code: 'backupInvalidValue', path: 'version' });
   }
   if (outline.version !== BACKUP_VERSION) {
     const version = JSON.stringify(outline.version).slice(0, 20);
@@ -93,9 +112,7 @@ export async function readBackup(file: ByteSource, onProgress: ProgressListener)
   if (!result.success) {
     throw new InputError({ code: 'backupInvalidValue', path: formatIssuePath([], result.error) });
   }
-  if (collector.firstInvalidPath !== undefined) {
-    throw new InputError({ code: 'backupInvalidValue', path: collector.firstInvalidPath });
-  }
+  collector.checkRecords(result.data);
   const { exportedAt, settings, studyState } = result.data;
   return { exportedAt, snapshot: completeSnapshot({ ...collector.lists, settings, studyState }) };
 }

@@ -3,8 +3,6 @@
 
 /** Matches up to the next bracket outside a string, or up to a string that is not closed yet. */
 const UP_TO_BRACKET = /[^"[\]{}]*(?:"[^"\\]*(?:\\[^][^"\\]*)*"[^"[\]{}]*){0,64}/y;
-const LAST_KEY = /"([^"]*)"\s*:\s*$/;
-const KEY_SEARCH_LENGTH = 256;
 /** Many times the size of the longest text with its tokens, even when indented. */
 const MAX_PENDING_LENGTH = 32 * 1024 * 1024;
 const LIST_DEPTH = 2;
@@ -75,6 +73,10 @@ export class RecordSplitter {
   }
 }
 
+/** Returns undefined for a key that contains a quote, which names no list of a backup. */
 function findLastKey(text: string, end: number): string | undefined {
-  return LAST_KEY.exec(text.slice(Math.max(0, end - KEY_SEARCH_LENGTH), end))?.[1];
+  const closingQuoteIndex = text.lastIndexOf('"', end);
+  const openingQuoteIndex = text.lastIndexOf('"', closingQuoteIndex - 1);
+  if (text[openingQuoteIndex - 1] === '\\') return undefined;
+  return JSON.parse(text.slice(openingQuoteIndex, closingQuoteIndex + 1)) as string;
 }

@@ -22,12 +22,25 @@ import {
 import { STEP_MINUTES } from '../scheduling/grading';
 import { countCodePoints } from '../text';
 
+const TIME_AND_OFFSET =
+  /T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]([01]\d|2[0-3]):?[0-5]\d)?$/;
+/** A grade adds an interval to `lastReview`, and the result must keep a four-digit year. */
+const MAX_LAST_REVIEW_TIME = Date.UTC(9000, 0);
+/** Far above any interval, and low enough that a grade cannot overflow it to Infinity. */
+const MAX_STABILITY = 1e15;
+/** The study days are spread as arguments, whose number is limited. */
+const MAX_ALLOWANCE_DAY_COUNT = 1000;
+
 /** Other JSON writers store an absent value as null. */
 function allowAbsent<Value>(schema: z.ZodType<Value>): z.ZodOptional<z.ZodType<Value | undefined>> {
   return schema
     .nullable()
     .transform(value => value ?? undefined)
     .optional();
+}
+
+function defaultIfAbsent<Value>(schema: z.ZodType<Value>, defaultValue: Value): z.ZodType<Value> {
+  return schema.nullish().transform(value => value ?? defaultValue);
 }
 
 function createTextSchema(maxLength: number): z.ZodType<string> {
@@ -39,28 +52,33 @@ function limitRange(schema: z.ZodNumber, { min, max }: { min: number; max: numbe
 }
 
 const id = z.string().min(1);
-const count = z.int().min(0);
-const timestamp = z.union([z.iso.datetime({ offset: true, local: true }), z.iso.date()]);
+/** Unlike z.int(), it has no maximum that adding 1 to an imported value could exceed. */
+const integer = z.number().refine(Number.isInteger);
+const count = integer.min(0);
+const timestamp = z.string().refine(text => z.regexes.date.test(text.replace(TIME_AND_OFFSET, '')));
 
 const cardState = z
   .object({
     wordId: id,
     state: z.enum(CARD_PHASES),
     due: timestamp,
-    stability: z.number().min(0),
+    stability: z
+      .number()
+      .min(0)
+      .transform(stability => Math.min(stability, MAX_STABILITY)),
     difficulty: z.number().min(0).max(10),
     reps: count,
     lapses: count,
-    lastReview: allowAbsent(timestamp),
+    lastReview: allowAbsent(timestamp.refine(text => Date.parse(text) < MAX_LAST_REVIEW_TIME)),
     starred: z.boolean(),
     known: z.boolean(),
-    step: count.lt(STEP_MINUTES.length).optional(),
-    dueUtcOffset: z.number().min(-1440).max(1440).optional(),
-    firstReview: timestamp.optional(),
-    starredChangedAt: timestamp.optional(),
-    knownChangedAt: timestamp.optional(),
-    note: z.string().optional(),
-    sentence: z.object({ before: z.string(), word: z.string(), after: z.string() }).optional(),
+    step: allowAbsent(count.lt(STEP_MINUTES.length)),
+    dueUtcOffset: allowAbsent(z.number().min(-1440).max(1440)),
+    firstReview: allowAbsent(timestamp),
+    starredChangedAt: allowAbsent(timestamp),
+    knownChangedAt: allowAbsent(timestamp),
+    note: allowAbsent(z.string()),
+    sentence: allowAbsent(z.object({ before: z.string(), word: z.string(), after: z.string() })),
   })
   .refine(card => card.state === 'new' || card.difficulty >= 1, { path: ['difficulty'] });
 
@@ -80,7 +98,7 @@ const userDeck = z.object({
   level: allowAbsent(z.string()),
   situation: allowAbsent(z.string()),
   createdAt: timestamp,
-  updatedAt: timestamp.optional(),
+  updatedAt: allowAbsent(timestamp),
 });
 
 const userWord = z.object({
@@ -94,7 +112,7 @@ const userWord = z.object({
   hsk2Level: z.int().min(1).max(6).nullable().default(null),
   categories: z.array(z.string()),
   source: z.literal('user'),
-  updatedAt: timestamp.optional(),
+  updatedAt: allowAbsent(timestamp),
 });
 
 /** A text has tens of thousands of tokens, for which one zod object each would be too slow. */
@@ -111,9 +129,9 @@ const reading = z
     comprehension: z.number().min(0).max(100),
     createdAt: timestamp,
     updatedAt: timestamp,
-    openedAt: timestamp.optional(),
-    scrollOffset: count.optional(),
-    corrections: z.array(z.object({ start: count, end: count, wordId: id })).optional(),
+    openedAt: allowAbsent(timestamp),
+    scrollOffset: allowAbsent(count),
+    corrections: allowAbsent(z.array(z.object({ start: count, end: count, wordId: id }))),
   })
   .refine(({ corrections = [], body }) => areCorrectionsValid(corrections, body), {
     path: ['corrections'],
@@ -127,7 +145,7 @@ export const RECORD_SCHEMAS: { [Name in ListName]: z.ZodType<Snapshot[Name][numb
   cardStates: cardState,
   reviewLogs: reviewLog,
   userDecks: userDeck,
-  deckCards: z.object({ deckId: id, wordId: id, position: z.int() }),
+  deckCards: z.object({ deckId: id, wordId: id, position: integer }),
   userWords: userWord,
   readings: reading,
 };
@@ -141,13 +159,28 @@ const settings = z
     retention: limitRange(z.number(), RETENTION_RANGE),
     reminderOn: z.boolean(),
     reminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
-    playOnReveal: z.boolean().default(DEFAULT_SETTINGS.playOnReveal),
-    readerPinyin: z.enum(READER_PINYIN_MODES).default(DEFAULT_SETTINGS.readerPinyin),
-    readerFontSize: limitRange(z.int(), READER_FONT_SIZE_RANGE).default(
+    playOnReveal: defaultIfAbsent(z.boolean(), DEFAULT_SETTINGS.playOnReveal),
+    readerPinyin: defaultIfAbsent(z.enum(READER_PINYIN_MODES), DEFAULT_SETTINGS.readerPinyin),
+    readerFontSize: defaultIfAbsent(
+      limitRange(z.int(), READER_FONT_SIZE_RANGE),
       DEFAULT_SETTINGS.readerFontSize,
     ),
   })
   .refine(({ showEn, showEs }) => showEn || showEs, { path: ['showEn'] });
+
+const allowance = z.object({
+  studyDays: z
+    .array(z.int())
+    .min(1)
+    .transform(studyDays => studyDays.slice(-MAX_ALLOWANCE_DAY_COUNT)),
+  usedCount: count,
+});
+
+const studyState = z.object({
+  startedDeckIds: z.array(id),
+  allowance: allowAbsent(allowance),
+  lastDeckId: allowAbsent(id),
+});
 
 /** In the outline each record is an empty object. RECORD_SCHEMAS checks the records themselves. */
 const recordList = z.array(z.object({}));
@@ -161,13 +194,5 @@ export const OUTLINE_SCHEMA = z.object({
   userWords: recordList,
   readings: recordList,
   settings,
-  studyState: z
-    .object({
-      startedDeckIds: z.array(id),
-      allowance: z
-        .object({ studyDays: z.array(z.int()).min(1).max(1000), usedCount: count })
-        .optional(),
-      lastDeckId: id.optional(),
-    })
-    .optional(),
+  studyState: allowAbsent(studyState),
 });

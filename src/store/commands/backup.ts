@@ -10,6 +10,7 @@ import { segmentText } from '../../lib/reading/segment';
 import { addUserWords } from '../../lib/reading/userWordMatcher';
 import { formatTimestamp, type Snapshot } from '../../lib/records';
 import { getUtcOffset, MINUTE_MS } from '../../lib/scheduling/studyDay';
+import { runAfterCommit } from '../../services/storage/afterCommit';
 import type { Repository } from '../../services/storage/repository';
 import type { StoredReading, UserData } from '../../services/storage/userData';
 import { selectMatcher } from '../selectors/words';
@@ -68,18 +69,20 @@ export function exportBackup(onProgress: ProgressListener): Command<Promise<bool
     const now = clock.getTime();
     const localDate = formatTimestamp(now + getUtcOffset(now) * MINUTE_MS).slice(0, 10);
     const file = await files.createExport(`zilu-backup-${localDate}.json`);
-    await writeBackup(
-      createBackupSource(getState(), repository, now),
-      text => file.append(text),
-      onProgress,
-    );
-    if ((await file.getByteLength()) > MAX_BACKUP_BYTES) {
+    try {
+      const source = createBackupSource(getState(), repository, now);
+      await writeBackup(source, text => file.append(text), onProgress);
+      if ((await file.getByteLength()) > MAX_BACKUP_BYTES) {
+        throw new InputError({ code: 'exportTooLarge' });
+      }
+    } catch (error) {
+      // The unusable file would keep a full disk full.
       await files.clearCache();
-      throw new InputError({ code: 'exportTooLarge' });
+      throw error;
     }
     if ((await file.share()) === 'cancelled') return false;
     const device = { ...getState().userData.device, lastExportAt: formatTimestamp(now) };
-    dispatch(commitChanges({ device }));
+    runAfterCommit('date of the export', () => dispatch(commitChanges({ device })));
     return true;
   };
 }
