@@ -19,6 +19,7 @@ module.exports = {
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setup.ts'],
+  moduleNameMapper: { '\\.css$': '<rootDir>/test/support/emptyStylesheet.ts' },
   transformIgnorePatterns: [
     `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
     '<rootDir>/assets/generated/',

@@ -17,7 +17,11 @@ function isNotificationAllowed(): boolean {
   return (override ?? Notification.permission) !== 'denied';
 }
 
+const loadStartTime = performance.now();
 const [database, loadAsset] = await Promise.all([openBrowserDatabase(), fetchAssets()]);
+// A phone has no such step, so the launch benchmark subtracts it.
+performance.measure('zilu:stand-ins', { start: loadStartTime });
+
 const services: Services = {
   repository: new Repository(database),
   loadAsset,
@@ -29,7 +33,6 @@ const services: Services = {
   clock: { getTime: () => Date.now() },
 };
 
-// For the console and the browser tests.
+// For the console, the browser tests and the benchmark.
 Object.assign(window, { zilu: { services, database } });
-performance.mark('zilu:render');
 createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);

@@ -6,3 +6,4 @@ export const CONTENT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'content');
 export const GENERATED_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets', 'generated');
 export const FONT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets', 'fonts');
 export const AUDIO_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets', 'audio');
+export const BUILD_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build');

@@ -66,7 +66,13 @@ export function ScreenLayout({
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        {footer ? <View className="gap-2 px-4 pb-4 pt-2">{footer}</View> : null}
+        {footer ? (
+          <View
+            className={`gap-2 px-4 pb-4 ${isScrollable ? 'pt-2' : 'border-t border-rule pt-3'}`}
+          >
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

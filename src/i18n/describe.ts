@@ -1,4 +1,4 @@
-// Turns errors, due times and comprehension into interface text.
+// Turns errors, due times and percentages into interface text.
 import { InputError, type InputProblem } from '../lib/inputError';
 import { roundComprehension } from '../lib/reading/comprehension';
 import { getStudyDay, HOUR_MS, MINUTE_MS } from '../lib/scheduling/studyDay';
@@ -38,7 +38,7 @@ export function describeDueTime(
     : common.due.onDate(format.formatDate(dueTime));
 }
 
-/** `percentage` is null for a text without han tokens. */
-export function describeComprehension(percentage: number | null, { format }: Messages): string {
+/** Shows 100 only for exactly 100, and a dash for null. */
+export function describePercentage(percentage: number | null, { format }: Messages): string {
   return percentage === null ? '–' : format.formatPercent(roundComprehension(percentage));
 }

@@ -8,7 +8,7 @@ import { useMessages } from '../i18n/useMessages';
 import { useRunCommand } from '../screens/shared/hooks/useRunCommand';
 import { useServices } from '../screens/shared/hooks/useServices';
 import { rescheduleReminders } from '../store/commands/reminders';
-import { recordClockSetBack } from '../store/commands/review';
+import { recordStudyDay } from '../store/commands/review';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 
 /** Long enough for the first screen to have been drawn. */
@@ -36,10 +36,8 @@ function useReminderScheduling(): void {
 function useClockCheck(): void {
   const runCommand = useRunCommand();
   useEffect(() => {
-    runCommand(recordClockSetBack());
-    const subscription = AppState.addEventListener('change', () =>
-      runCommand(recordClockSetBack()),
-    );
+    runCommand(recordStudyDay());
+    const subscription = AppState.addEventListener('change', () => runCommand(recordStudyDay()));
     return () => subscription.remove();
   }, [runCommand]);
 }

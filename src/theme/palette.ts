@@ -22,10 +22,10 @@ const gray = {
 };
 const jade = {
   50: '#E8F6F3',
-  250: '#72D6C6',
+
   350: '#45C4B0',
   600: '#08786A',
-  700: '#055E53',
+
   850: '#11302C',
   925: '#06211D',
 };
@@ -42,7 +42,6 @@ const light = {
   inkSoft: gray[650],
   inkFaint: gray[550],
   action: jade[600],
-  actionPressed: jade[700],
   actionWash: jade[50],
   onAction: gray[0],
   alert: rust[600],
@@ -72,7 +71,6 @@ const dark: Palette = {
   inkSoft: gray[250],
   inkFaint: gray[350],
   action: jade[350],
-  actionPressed: jade[250],
   actionWash: jade[850],
   onAction: jade[925],
   alert: rust[300],

@@ -1,4 +1,6 @@
 // The Playwright test with the checks that apply to every test, and steps that many tests share.
+import { readFileSync } from 'node:fs';
+
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 
 export { expect };
@@ -58,4 +60,32 @@ export async function pickFile(page: Page, trigger: Locator, contents: string | 
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(contents),
   });
+}
+
+export async function saveText(page: Page, body: string) {
+  await openTab(page, 'Reader');
+  await getButton(page, 'New text').click();
+  await page.getByRole('textbox', { name: 'Text' }).fill(body);
+  await getButton(page, 'Save').click();
+  await expect(getReadingText(page)).toBeVisible();
+}
+
+export function getReadingText(page: Page) {
+  return page.getByTestId('reading-text');
+}
+
+/** Reveals and grades the current card, and returns its hanzi. */
+export async function gradeCard(page: Page, grade: 'Again' | 'Hard' | 'Good' | 'Easy') {
+  await getButton(page, 'Show answer').click();
+  const hanzi = await page.getByTestId('review-prompt').innerText();
+  await getButton(page, new RegExp(`^${grade}`)).click();
+  return hanzi;
+}
+
+/** Exports from Settings, and returns the text of the downloaded file. */
+export async function downloadBackup(page: Page) {
+  await openTab(page, 'Settings');
+  const download = page.waitForEvent('download');
+  await getButton(page, /^Export/).click();
+  return readFileSync(await (await download).path(), 'utf8');
 }

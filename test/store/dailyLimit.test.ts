@@ -1,7 +1,7 @@
 // The daily limit of new cards, also with a wrong clock. The clock starts on Monday, 11 January.
 import fc from 'fast-check';
 
-import { recordClockSetBack, startReview } from '../../src/store/commands/review';
+import { recordStudyDay, startReview } from '../../src/store/commands/review';
 import { updateSettings } from '../../src/store/commands/settings';
 import { createReviewCard, EASY, GOOD, toTimestamp } from '../scheduling/fixtures';
 import {
@@ -57,7 +57,7 @@ test('only the first grade of a card counts', () => {
 });
 
 test('resuming the app again on the same day writes nothing', () => {
-  store.dispatch(recordClockSetBack());
+  store.dispatch(recordStudyDay());
   runReview(store);
   store.database.beforeWrite = jest.fn();
   resumeAppAt(store, '2027-01-11T18:00');

@@ -9,7 +9,7 @@ import { getOrCreateCard } from '../../src/store/commands/cards';
 import { setDeckStarted } from '../../src/store/commands/decks';
 import {
   continueReview,
-  recordClockSetBack,
+  recordStudyDay,
   startReview,
   undoLastAnswer,
 } from '../../src/store/commands/review';
@@ -113,7 +113,7 @@ export function simulateYear() {
       const clockDay = dayIndex + clockError;
       const hour = SESSION_HOURS[dayIndex % SESSION_HOURS.length];
       store.clock.time = new Date(2027, 0, 1 + clockDay, hour).getTime();
-      store.dispatch(recordClockSetBack());
+      store.dispatch(recordStudyDay());
       // With the clock far ahead every card is due, and the learner takes the batch on offer.
       const isBatch = clockError > 0;
       const queue = getQueue(store);

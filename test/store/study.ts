@@ -3,7 +3,7 @@ import type { CardState, Rating } from '../../src/lib/records';
 import { createUserWord } from '../../src/lib/userWords';
 import { readSnapshot } from '../../src/store/commands/backup';
 import { createDeck } from '../../src/store/commands/decks';
-import { gradeCurrentCard, recordClockSetBack, startReview } from '../../src/store/commands/review';
+import { gradeCurrentCard, recordStudyDay, startReview } from '../../src/store/commands/review';
 import { updateSettings } from '../../src/store/commands/settings';
 import { commitChanges } from '../../src/store/commands/storage';
 import { selectQueue } from '../../src/store/selectors/queue';
@@ -56,9 +56,9 @@ export function setLocalTime(store: TestStore, localTime: string) {
 
 /** The app goes to the background and comes back when the clock shows `localTime`. */
 export function resumeAppAt(store: TestStore, localTime: string) {
-  store.dispatch(recordClockSetBack());
+  store.dispatch(recordStudyDay());
   setLocalTime(store, localTime);
-  store.dispatch(recordClockSetBack());
+  store.dispatch(recordStudyDay());
 }
 
 export function failNextWrite(store: TestStore) {

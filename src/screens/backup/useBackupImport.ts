@@ -5,6 +5,7 @@ import { describeError } from '../../i18n/describe';
 import { useMessages } from '../../i18n/useMessages';
 import type { Backup } from '../../lib/backup/readBackup';
 import { importBackup, pickBackup, type ImportMode } from '../../store/commands/backup';
+import { enableReminder } from '../../store/commands/reminders';
 import { useAppDispatch } from '../../store/hooks';
 
 export type ImportStep =
@@ -29,6 +30,17 @@ export function useBackupImport(): BackupImport {
     setStep({ name: 'refused', message: describeError(error, messages, fallback) });
   }
 
+  /** A backup from another phone can have the reminder on although this phone has not allowed it. */
+  function requestReminderPermission(): void {
+    dispatch(enableReminder()).then(
+      isGranted => {
+        if (!isGranted) showToast(messages.settings.permissionDenied);
+      },
+      (error: unknown) =>
+        showToast(describeError(error, messages, messages.settings.schedulingFailed)),
+    );
+  }
+
   return {
     step,
     pickFile() {
@@ -41,7 +53,11 @@ export function useBackupImport(): BackupImport {
       const showProgress = (fraction: number): void => setStep({ name: 'importing', fraction });
       showProgress(0);
       dispatch(importBackup(backup.snapshot, mode, showProgress)).then(
-        onImported,
+        () => {
+          onImported();
+          if (mode === 'replace' && backup.snapshot.settings.reminderOn)
+            requestReminderPermission();
+        },
         (error: unknown) => showRefusal(error, messages.common.saveFailed),
       );
     },

@@ -1,11 +1,11 @@
 // A text's unknown words by frequency, and the deck that they can become.
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { EmptyState } from '../../components/EmptyState';
-import { GroupLabel } from '../../components/Row';
+import { GroupLabel, Row } from '../../components/Row';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { StyledText } from '../../components/StyledText';
 import { useMessages } from '../../i18n/useMessages';
@@ -21,9 +21,15 @@ import { selectWordsToLearn } from '../../store/selectors/readings';
 import { LinkedWordRow } from '../shared/components/LinkedWordRow';
 import { useFocusedState } from '../shared/hooks/useFocusedState';
 import { useRunCommand } from '../shared/hooks/useRunCommand';
+import { KnownLevelsSheet } from './components/KnownLevelsSheet';
 import { useSegmentedText } from './hooks/useSegmentedText';
 
-function UnknownWords({ reading }: { reading: StoredReading }): ReactElement {
+interface UnknownWordsProps {
+  reading: StoredReading;
+  onMarkLevels(): void;
+}
+
+function UnknownWords({ reading, onMarkLevels }: UnknownWordsProps): ReactElement {
   const { reader, format } = useMessages();
   const navigation = useNavigation<StackNavigation>();
   const runCommand = useRunCommand();
@@ -62,9 +68,10 @@ function UnknownWords({ reading }: { reading: StoredReading }): ReactElement {
   }
   const header = (
     <>
-      <StyledText variant="title" className="px-4 pt-2">
+      <StyledText variant="title" className="px-4 py-2">
         {neededCount > 0 ? reader.neededWords(neededCount, target) : reader.targetReached(target)}
       </StyledText>
+      <Row title={reader.markLevelsKnown} onPress={onMarkLevels} />
       <GroupLabel>{reader.unknownTotal(allWords.length)}</GroupLabel>
     </>
   );
@@ -114,5 +121,12 @@ function UnknownWords({ reading }: { reading: StoredReading }): ReactElement {
 
 export function WordsToLearnScreen({ route }: ScreenProps<'WordsToLearn'>): ReactElement | null {
   const reading = useAppSelector(state => state.userData.readings.get(route.params.readingId));
-  return reading ? <UnknownWords reading={reading} /> : null;
+  const [isMarkingLevels, setIsMarkingLevels] = useState(false);
+  if (!reading) return null;
+  return (
+    <>
+      <UnknownWords reading={reading} onMarkLevels={() => setIsMarkingLevels(true)} />
+      {isMarkingLevels && <KnownLevelsSheet onClosed={() => setIsMarkingLevels(false)} />}
+    </>
+  );
 }

@@ -156,7 +156,7 @@ export function undoLastAnswer(): Command {
 }
 
 /** Stores the study day that the clock shows. A clock set back is detected by comparing with it. */
-export function recordClockSetBack(): Command {
+export function recordStudyDay(): Command {
   return (dispatch, getState, { clock }) => {
     const { cards, studyState } = getState().userData;
     const studyDay = getStudyDay(clock.getTime());

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { LineIcon } from '../../../components/LineIcon';
 import { Meter } from '../../../components/Meter';
 import { StyledText } from '../../../components/StyledText';
-import { describeComprehension } from '../../../i18n/describe';
+import { describePercentage } from '../../../i18n/describe';
 import { useMessages } from '../../../i18n/useMessages';
 
 interface ComprehensionBarProps {
@@ -18,7 +18,7 @@ export function ComprehensionBar({
   onShowWords,
 }: ComprehensionBarProps): ReactElement {
   const messages = useMessages();
-  const figure = describeComprehension(comprehension, messages);
+  const figure = describePercentage(comprehension, messages);
   const label = comprehension === null ? figure : messages.reader.comprehension(figure);
   return (
     <View className="px-4 pb-1">

@@ -9,7 +9,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { GroupLabel, Row } from '../../../components/Row';
 import { ScoreCard } from '../../../components/ScoreCard';
 import { ScreenLayout } from '../../../components/ScreenLayout';
-import { describeDueTime } from '../../../i18n/describe';
+import { describeDueTime, describePercentage } from '../../../i18n/describe';
 import { useMessages } from '../../../i18n/useMessages';
 import { listQueuedIds } from '../../../lib/scheduling/cursor';
 import { getFirstDueTime } from '../../../lib/scheduling/queue';
@@ -54,7 +54,7 @@ export function ReviewSummary({
       {summary.reviewedCount > 0 && (
         <>
           <ScoreCard
-            score={format.formatPercent(summary.correctFraction * 100)}
+            score={describePercentage(summary.correctFraction * 100, messages)}
             caption={review.correct}
             fraction={summary.correctFraction}
           />

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 
 import { Row } from '../../../components/Row';
-import { describeComprehension } from '../../../i18n/describe';
+import { describePercentage } from '../../../i18n/describe';
 import { useMessages } from '../../../i18n/useMessages';
 import type { Reading } from '../../../lib/records';
 import type { StackNavigation } from '../../../navigation/routes';
@@ -22,7 +22,7 @@ export function ReadingRow({ reading }: { reading: Reading }): ReactElement {
     <Row
       title={reading.title}
       subtitle={messages.format.formatDate(Date.parse(reading.createdAt))}
-      value={describeComprehension(comprehension, messages)}
+      value={describePercentage(comprehension, messages)}
       onPress={() => navigation.navigate('Reading', { readingId: reading.id })}
     />
   );

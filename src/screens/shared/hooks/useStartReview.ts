@@ -9,5 +9,7 @@ import { useRunCommand } from './useRunCommand';
 export function useStartReview(): (scope: ReviewScope) => void {
   const navigation = useNavigation<StackNavigation>();
   const runCommand = useRunCommand();
-  return scope => runCommand(startReview(scope), () => navigation.navigate('Review'));
+  // There is one session, so a Review screen that is already in the stack is reused.
+  return scope =>
+    runCommand(startReview(scope), () => navigation.navigate('Review', undefined, { pop: true }));
 }
