@@ -59,6 +59,7 @@ test.each([
     'non-breaking and full-width spaces',
     '学习\u00a0xué\u00a0xí\u00a0to study, to learn\n\u3000书\u3000book',
   ],
+  ['a code fence', '```csv\n学习,to study, to learn\n书,book\n```'],
   ['only spaces', '学习 xue xi to study, to learn\n书 shu book'],
   [
     'class notes',

@@ -101,6 +101,7 @@ describe('glosses', () => {
     ['吗', '(question particle)'],
     ['喂', '"hello" on the phone'],
     ['八', '8'],
+    ['老师', '\u{1f469}\u200d\u{1f3eb}'],
     ['高兴', '快乐，开心'],
     ['学习', '学习中文'],
     ['学习', '学习 is a verb'],

@@ -5,10 +5,9 @@ import type { AppStore } from '../../src/store/store';
 
 export async function inspectList(store: AppStore): Promise<unknown> {
   const text = await store.dispatch(pickTextFile());
-  const { matched, unmatched, ignored } = selectListPreview(store.getState(), text ?? '');
+  const { matched, unmatched } = selectListPreview(store.getState(), text ?? '');
   return {
     matched: matched.map(({ word, note }) => ({ ...word, note })),
     unmatched: unmatched.map(line => line.text),
-    ignored,
   };
 }

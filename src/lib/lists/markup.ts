@@ -19,6 +19,8 @@ const MARKDOWN_BOLD = /\*\*([^*]+)\*\*/g;
 /** Pleco marks up definitions with private-use characters. */
 const PLECO_LINE_BREAKS = /\ueab1/g;
 const PLECO_FORMATTING = /[\ueab0-\ueaff]/g;
+const MARKUP_CHARACTER = /[<&[{*\ueab0-\ueaff]/;
+const EMOJI = /[\ud83c-\ud83e]/;
 const FULL_WIDTH_ALPHANUMERICS = /[０-９Ａ-Ｚａ-ｚ]+/g;
 
 function removeMarkup(cell: string): string {
@@ -36,7 +38,9 @@ function removeMarkup(cell: string): string {
 
 /** The result is trimmed, and each run of white space in it is one space or one line break. */
 export function convertToPlainText(cell: string): string {
-  const visibleText = normalizeText(removeMarkup(cell), {}).text;
+  const text = MARKUP_CHARACTER.test(cell) ? removeMarkup(cell) : cell;
+  // The invisible characters within an emoji are part of it.
+  const visibleText = EMOJI.test(text) ? text : normalizeText(text, {}).text;
   return visibleText
     .replace(FULL_WIDTH_ALPHANUMERICS, characters => characters.normalize('NFKC'))
     .replace(/[a-z][\u0300-\u036f]+/gi, letter => letter.normalize('NFC'))

@@ -61,8 +61,9 @@ export function createListPreview(text: string, findWords: WordFinder): ListPrev
     const line = mergeRepeats(group.map(entry => entry.line));
     if ('word' in line) preview.matched.push(line);
     else preview.unmatched.push(line);
-    for (const { row } of group.slice(1))
+    for (const { row } of group.slice(1)) {
       preview.ignored.push({ text: row.text, reason: 'repeat' });
+    }
   }
   return preview;
 }

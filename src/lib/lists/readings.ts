@@ -60,8 +60,9 @@ function scorePinyin(
     return typed.tones.size > 0 ? PINYIN_SCORES.compatible : PINYIN_SCORES.toneless;
   }
   // The accent of "mamá" is no tone mark.
-  if (!isDelimited || typed.tones.size === 0 || isUsedInGlosses(word, text))
+  if (!isDelimited || typed.tones.size === 0 || isUsedInGlosses(word, text)) {
     return PINYIN_SCORES.none;
+  }
   // Sources differ in neutral tones, in sandhi and in writing erhua.
   const hasSameLetters = [typed.letters, typed.letters.replace(/r$/, ''), `${typed.letters}r`].some(
     letters => compareTypedPinyin({ ...typed, letters, tones: new Map() }, word) === 'exact',

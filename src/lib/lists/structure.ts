@@ -15,7 +15,7 @@ const MAX_TITLE_ROWS = 5;
 const ANKI_DIRECTIVE = /^#(?:html|columns|(?:tags|deck|notetype|guid)(?: column)?):/;
 const ANKI_METADATA_COLUMN = /^#[a-z]+ column:(\d+)/;
 /** "#1" is numbering and "#," starts a header. The last alternative is a horizontal rule. */
-const COMMENT = /^(?:\/\/|#(?![\d\t,;])|[-=_*|:+—─ ]{3,}$)/;
+const COMMENT = /^(?:\/\/|```|#(?![\d\t,;])|[-=_*|:+—─ ]{3,}$)/;
 
 const HAN_NUMBER = '[一二三四五六七八九十]{1,3}';
 const SECTION_NAMES = 'lesson|unit|week|chapter|hsk|lecci[oó]n|unidad|semana|tema|cap[ií]tulo';
@@ -28,7 +28,8 @@ const VOCABULARY_LABEL = /(?:生[词詞字]|词汇|詞彙|词语|詞語|单词|�
 const LIST_MARKER = new RegExp(
   `^(?:${[
     '[•·●○◦▪■□☐✓➢►・①-⑳\\uf0a7\\uf0b7]', // The last two are Word's bullets.
-    '(?:[-–—*+>]|[a-zA-Z][.)]|\\([a-z]\\))(?= |$)',
+    '(?:[-–—*+>]|\\(?[a-zA-Z]\\))(?= |$)',
+    `[a-zA-Z]\\.(?= ?${HAN_PATTERN}|$)`,
     '[(（]?\\d{1,5}[.．、)）](?!\\d)',
     `[(（]?${HAN_NUMBER}[.．、)）](?= ?${HAN_PATTERN}|$)`,
   ].join('|')}) ?`,
