@@ -13,7 +13,7 @@ import {
   type StoredWord,
 } from './assets';
 import { readInteger, readString, unpackIntegers } from './packed';
-import { searchWords } from './search/search';
+import { searchWords, type MatchKind } from './search/search';
 import { findLongestNode, findValue, getKeyLength, getNodeValue, NO_NODE } from './trie';
 
 export class Dictionary implements Matcher {
@@ -64,12 +64,12 @@ export class Dictionary implements Matcher {
     return wordIndexes.map(wordIndex => this.getWordAt(wordIndex));
   }
 
-  *searchWordIds(assetName: SearchAssetName, query: string): Generator<string> {
+  *searchWordIds(assetName: SearchAssetName, query: string, kind: MatchKind): Generator<string> {
     const source = {
       index: this.loadAsset(assetName),
       getWordAt: (index: number) => this.getWordAt(index),
     };
-    for (const wordIndex of searchWords(source, query)) yield this.getWordIdAt(wordIndex);
+    for (const wordIndex of searchWords(source, query, kind)) yield this.getWordIdAt(wordIndex);
   }
 
   normalizeText(text: string): NormalizedText {

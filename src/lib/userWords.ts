@@ -5,7 +5,7 @@ import type { InputProblem } from './inputError';
 import { MAX_WORD_LENGTH } from './limits';
 import { convertToNumberedPinyin } from './pinyin/typed';
 import { formatTimestamp, type UserWord } from './records';
-import { countCodePoints, isAllHan } from './text';
+import { countCodePoints, isAllHan, removeInvisibleCharacters } from './text';
 
 export interface UserWordInput {
   hanzi: string;
@@ -16,14 +16,21 @@ export interface UserWordInput {
 
 export type UserWordProblems = Partial<Record<keyof UserWordInput, InputProblem>>;
 
+/** A spelling that was copied from a text can hold characters that the learner cannot see. */
+function cleanSpelling(hanzi: string): string {
+  return removeInvisibleCharacters(hanzi).trim();
+}
+
 /** Checks a word that the reader must be able to match. */
 export function findUserWordProblems({ hanzi, pinyin, gloss }: UserWordInput): UserWordProblems {
   const problems: UserWordProblems = {};
-  if (!isAllHan(hanzi.trim()) || countCodePoints(hanzi.trim()) > MAX_WORD_LENGTH) {
+  const spelling = cleanSpelling(hanzi);
+  if (!isAllHan(spelling) || countCodePoints(spelling) > MAX_WORD_LENGTH) {
     problems.hanzi = { code: 'wordNotHan' };
   }
-  if (pinyin.trim() && !convertToNumberedPinyin(pinyin))
+  if (pinyin.trim() && !convertToNumberedPinyin(pinyin)) {
     problems.pinyin = { code: 'pinyinInvalid' };
+  }
   if (!gloss.trim()) problems.gloss = { code: 'glossEmpty' };
   return problems;
 }
@@ -36,7 +43,7 @@ export function createUserWord(
   const glosses = input.gloss.trim() ? [input.gloss.trim()] : [];
   return {
     id: `user-${createRandomId()}`,
-    hanzi: input.hanzi.trim(),
+    hanzi: cleanSpelling(input.hanzi),
     pinyin: convertToNumberedPinyin(input.pinyin) ?? '',
     glossEn: glossLanguage === 'en' ? glosses : [],
     glossEs: glossLanguage === 'es' ? glosses : [],

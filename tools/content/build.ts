@@ -23,6 +23,7 @@ const INPUT_PATHS = [
   'src/data',
   'src/lib/pinyin',
   'src/lib/reading/cues.ts',
+  'src/lib/collections.ts',
   'src/lib/content.ts',
   'src/lib/ids.ts',
   'src/lib/limits.ts',

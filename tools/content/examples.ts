@@ -101,9 +101,9 @@ export class ExampleCompiler {
     if (!requiredWord) return;
     const isPresent = tokens.some(({ text, pinyin = '' }) => {
       if (text !== requiredWord.hanzi) return false;
-      // A stated reading may vary the tone, but must not be that of another built-in word.
+      // A stated reading may differ in a neutral tone, but must not be that of another word.
       const word = this.wordList.findWord(text, pinyin);
-      return word === requiredWord || !word?.row;
+      return word === requiredWord || word === undefined;
     });
     if (!isPresent) this.problems.add(source, `example does not contain ${requiredWord.id}`);
   }

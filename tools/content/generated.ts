@@ -20,8 +20,9 @@ export function writeAssets(assets: Assets): void {
   files.set('names.json', JSON.stringify(Object.keys(assets)));
   mkdirSync(GENERATED_DIRECTORY, { recursive: true });
   for (const fileName of readdirSync(GENERATED_DIRECTORY)) {
-    if (fileName.endsWith('.json') && !files.has(fileName))
+    if (fileName.endsWith('.json') && !files.has(fileName)) {
       rmSync(path.join(GENERATED_DIRECTORY, fileName));
+    }
   }
   for (const [fileName, text] of files) {
     // A running dev server or test must never read a half-written file.

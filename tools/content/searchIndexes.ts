@@ -1,8 +1,15 @@
 // Compiles the search indexes.
 import type { Assets, SearchAssetName, StoredWord } from '../../src/data/assets';
 import { buildTermIndex } from '../../src/data/search/termIndex';
-import { listWordTerms } from '../../src/data/search/terms';
+import { listWordTerms, removeParentheticals } from '../../src/data/search/terms';
 import type { WordList } from './wordList';
+
+/** Leaves out names and notes: "beijing" must not find 这 by "Beijing pronunciation zhèi". */
+function listSearchableSenses(senses: readonly string[]): string[] {
+  return senses
+    .map(removeParentheticals)
+    .filter(sense => !/[A-Z][a-z]|^also pronounced /.test(sense));
+}
 
 export function compileSearchIndexes(
   wordList: WordList,
@@ -17,7 +24,7 @@ export function compileSearchIndexes(
     const senseTerms = listWordTerms({
       hanzi: '',
       pinyin: '',
-      glossEn: dictionarySenses,
+      glossEn: listSearchableSenses(dictionarySenses),
       glossEs: [],
     });
     return index < builtinCount ? senseTerms : new Set([...ownTerms[index], ...senseTerms]);

@@ -43,7 +43,8 @@ function loadCedictEntries(): CedictEntry[] {
     traditional,
     simplified,
     pinyin,
-    senses: senses.split('/'),
+    // Some references in this edition spell "lu:3" as "lu : 3".
+    senses: senses.replaceAll('u : ', 'u:').split('/'),
   }));
 }
 

@@ -1,18 +1,19 @@
 // Reads and validates the tab-separated tables of a content directory. docs/content.md has the format.
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import Papa from 'papaparse';
 import { z } from 'zod';
 
 import { HSK_LEVELS, PARTS_OF_SPEECH } from '../../src/lib/content';
 import { ProblemList, type RowLocation } from './problems';
+import { readRows } from './rows';
 
 function createListSchema(separator: RegExp): z.ZodType<string[], string> {
   return z.string().transform(value => value.trim().split(separator).filter(Boolean));
 }
 
 const text = z.string().trim().min(1, 'missing value');
+const optionalText = z.string().trim().optional();
 const slug = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'expected an ASCII slug');
 const list = createListSchema(/\s+/);
 const requiredList = list.pipe(z.array(z.string()).min(1, 'missing value'));
@@ -39,9 +40,9 @@ const ROW_SCHEMAS = {
     categories: requiredList,
     en: glosses,
     es: glosses,
-    example: text.optional(),
-    example_en: text.optional(),
-    example_es: text.optional(),
+    example: optionalText,
+    example_en: optionalText,
+    example_es: optionalText,
   }),
   'hsk2-only': z.object({ hanzi: text, pinyin: text, hsk2: numberedLevel }),
   categories: z.object({ id: slug, en: text, es: text }),
@@ -84,26 +85,6 @@ function listTableFiles(directory: string, name: string): string[] {
     .filter(fileName => fileName.endsWith('.tsv'))
     .sort()
     .map(fileName => path.join(tableDirectory, fileName));
-}
-
-function readRows(filePath: string, schema: z.ZodObject, problems: ProblemList): RowLocation[] {
-  const { data } = Papa.parse<string[]>(readFileSync(filePath, 'utf8'), { delimiter: '\t' });
-  const [header, ...lines] = data;
-  return lines.flatMap((cells, index) => {
-    if (cells.join('').trim() === '') return [];
-    const location = `${path.relative(process.cwd(), filePath)}:${index + 2}`;
-    if (cells.length > header.length) {
-      problems.add({ location }, `${cells.length} columns, expected ${header.length}`);
-      return [];
-    }
-    const fields = header.map((column, columnIndex) => [column, cells[columnIndex] ?? '']);
-    const result = schema.safeParse(Object.fromEntries(fields));
-    if (result.success) return [{ ...result.data, location }];
-    for (const issue of result.error.issues) {
-      problems.add({ location }, `column ${String(issue.path[0])}: ${issue.message}`);
-    }
-    return [];
-  });
 }
 
 export function readTables(directory: string): Tables {

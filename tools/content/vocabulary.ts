@@ -6,8 +6,9 @@ import type { Chengyu } from '../../src/lib/content';
 import { createWordId } from '../../src/lib/ids';
 import { createWordAudioKey } from './audioKeys';
 import type { ExampleCompiler } from './examples';
+import { countCharacterUsage, sortMainEntryFirst } from './mainEntry';
 import type { ProblemList } from './problems';
-import { readSenses, sortEntries } from './senses';
+import { readSenses } from './senses';
 import type { Sources } from './sources';
 import type { Row, Tables } from './tables';
 import type { WordList } from './wordList';
@@ -43,18 +44,6 @@ function resolveHsk2Levels(
   return levels;
 }
 
-/** Where spellings were merged (只 for 隻 and 秖), picks the entry nearest to our first gloss. */
-function chooseTraditional(word: JoinedWord): string | undefined {
-  const glossTerms = word.row?.en[0].match(/[a-z]{3,}/g) ?? [];
-  const [nearest] = sortEntries(word.entries)
-    .map(entry => {
-      const senseTerms = new Set(entry.senses.join(' ').match(/[a-z]{3,}/g));
-      return { entry, overlap: glossTerms.filter(term => senseTerms.has(term)).length };
-    })
-    .sort((first, second) => second.overlap - first.overlap);
-  return nearest?.entry.traditional === word.hanzi ? undefined : nearest?.entry.traditional;
-}
-
 function getOwnFields(word: JoinedWord, chengyu: Chengyu | undefined): Partial<StoredWord> {
   if (word.row) {
     return {
@@ -88,15 +77,19 @@ export function compileWords(
   const entriesBySpelling = groupBy(sources.entries, entry => entry.simplified);
   const chengyuByWordId = new Map(chengyuEntries.map(entry => [entry.wordId, entry]));
   const hsk2Levels = resolveHsk2Levels(tables['hsk2-only'], wordList, problems);
+  const characterUsage = countCharacterUsage(sources.entries);
   return wordList.words.map(word => {
+    const entries = sortMainEntryFirst(word, characterUsage);
+    const traditional = entries[0]?.traditional;
     const { senses, measureWords } = readSenses(
-      word.entries,
+      word.hanzi,
+      entries,
       spelling => entriesBySpelling.get(spelling) ?? [],
     );
     const chengyu = chengyuByWordId.get(word.id);
     const ownFields = getOwnFields(word, chengyu);
     return {
-      traditional: chooseTraditional(word),
+      traditional: traditional === word.hanzi ? undefined : traditional,
       pinyin: word.pinyin === 'xx5' ? '' : word.pinyin, // CC-CEDICT's mark for an unknown reading.
       glossEn: senses,
       hsk2Level: hsk2Levels.get(word),

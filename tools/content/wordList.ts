@@ -1,7 +1,12 @@
 // Build-time look-ups in the joined words, for resolving what the tables refer to.
 import { groupBy } from '../../src/lib/collections';
 import { createWordId } from '../../src/lib/ids';
-import { removeTone, splitSyllables } from '../../src/lib/pinyin/syllables';
+import {
+  getTone,
+  listSpokenTones,
+  removeTone,
+  splitSyllables,
+} from '../../src/lib/pinyin/syllables';
 import type { Sources } from './sources';
 import { getReadingShare, hasCommonSense, type JoinedWord } from './words';
 
@@ -9,6 +14,12 @@ import { getReadingShare, hasCommonSense, type JoinedWord } from './words';
 const MIN_READING_SHARE = 0.01;
 /** Syllabus readings that CC-CEDICT spells differently. */
 const EXTRA_READINGS: Record<string, string[] | undefined> = { 嗯: ['ng4'] };
+
+/** True if `syllable` is `reading` as written, in the neutral tone, or after the sandhi of 一 or 不. */
+function isSpokenForm(character: string, reading: string, syllable: string): boolean {
+  const tones = [...listSpokenTones(character, reading), 5];
+  return removeTone(syllable) === removeTone(reading) && tones.includes(getTone(syllable));
+}
 
 export class WordList {
   readonly words: readonly JoinedWord[];
@@ -51,7 +62,7 @@ export class WordList {
     return (usualWords.length > 0 ? usualWords : words).map(word => word.pinyin);
   }
 
-  /** True if `pinyin` has one syllable per character, each a reading of it in some tone. */
+  /** True if `pinyin` has one syllable per character, each a reading of that character. */
   fitsCharacters(hanzi: string, pinyin: string): boolean {
     const characters = Array.from(hanzi);
     const syllables = splitSyllables(pinyin.toLowerCase());
@@ -65,7 +76,7 @@ export class WordList {
         ...wordReadings.flatMap(reading => reading[index] ?? []),
         ...(EXTRA_READINGS[character] ?? []),
       ];
-      return readings.map(removeTone).includes(removeTone(syllables[index]));
+      return readings.some(reading => isSpokenForm(character, reading, syllables[index]));
     });
   }
 

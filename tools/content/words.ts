@@ -52,11 +52,14 @@ export function hasCommonSense(word: JoinedWord): boolean {
 }
 
 function sortByRank(words: JoinedWord[], sources: Sources): JoinedWord[] {
+  const wordsByHanzi = groupBy(words, word => word.hanzi);
   return words
     .map(word => ({
       word,
       levelIndex: word.row ? HSK_LEVELS.indexOf(word.row.level) : HSK_LEVELS.length,
-      isMinor: !word.row && word.entries.every(isMinorEntry),
+      // Frequencies are per spelling, so a minor word must not inherit that of its homograph.
+      isMinor:
+        !word.row && wordsByHanzi.get(word.hanzi)?.length !== 1 && word.entries.every(isMinorEntry),
       frequency:
         (sources.statistics.get(word.hanzi)?.frequency ?? 0) *
         (getReadingShare(word, sources) ?? 1),

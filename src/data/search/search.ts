@@ -1,8 +1,13 @@
 // Finds words by hanzi, pinyin or gloss. Results are produced lazily, best first, so a caller that
 // stops after one page pays only for that page.
 import type { Word } from '../../lib/content';
-import { compareTypedPinyin, parseTypedPinyin, type TypedPinyin } from '../../lib/pinyin/typed';
-import { HAN_PATTERN } from '../../lib/text';
+import {
+  compareTypedPinyin,
+  parseTypedPinyin,
+  type PinyinMatch,
+  type TypedPinyin,
+} from '../../lib/pinyin/typed';
+import { listHanCharacters } from '../../lib/text';
 import {
   containsPosting,
   findPostings,
@@ -17,12 +22,21 @@ export interface SearchSource {
   getWordAt(wordIndex: number): Word;
 }
 
-const HAN_CHARACTERS = new RegExp(HAN_PATTERN, 'g');
+/** An exact match is a whole reading or a whole gloss. A partial match holds the query. */
+export type MatchKind = 'exact' | 'partial';
+
+interface RankedWord {
+  wordIndex: number;
+  rank: number;
+}
+
+/** A word that matches by a later gloss ranks like one this much rarer that matches by its first. */
+const LATER_GLOSS_RANK_PENALTY = 2000;
 /** A shorter prefix would match most glosses. */
 const MIN_GLOSS_PREFIX_LENGTH = 3;
 
 export function extractHanzi(query: string): string {
-  return query.match(HAN_CHARACTERS)?.join('') ?? '';
+  return listHanCharacters(query).join('');
 }
 
 function* searchHanzi({ index, getWordAt }: SearchSource, hanzi: string): Generator<number> {
@@ -35,21 +49,29 @@ function* searchHanzi({ index, getWordAt }: SearchSource, hanzi: string): Genera
   }
 }
 
-function* searchPinyin(
-  { index, getWordAt }: SearchSource,
-  typed: TypedPinyin | null,
-  match: 'exact' | 'prefix',
+/** The index holds neither tones, syllable boundaries nor ü. Only those need the word's record. */
+function* filterByPinyin(
+  { getWordAt }: SearchSource,
+  candidates: Iterable<number>,
+  typed: TypedPinyin,
+  match: PinyinMatch,
 ): Generator<number> {
-  if (!typed) return;
-  const term = TERM_KINDS.reading + normalizeReading(typed.letters);
-  const candidates =
-    match === 'exact' ? iterateIntersection(index, [term]) : findPrefixMatches(index, term);
-  // The index holds neither tones, syllable boundaries nor ü. Only those need the word's record.
   const needsRecord =
     typed.tones.size > 0 || typed.boundaries.size > 0 || typed.letters.includes('v');
   for (const wordIndex of candidates) {
     if (!needsRecord || compareTypedPinyin(typed, getWordAt(wordIndex)) === match) yield wordIndex;
   }
+}
+
+function searchPinyin(source: SearchSource, query: string, match: PinyinMatch): Iterable<number> {
+  const typed = parseTypedPinyin(query);
+  if (!typed) return [];
+  const term = TERM_KINDS.reading + normalizeReading(typed.letters);
+  const candidates =
+    match === 'prefix'
+      ? findPrefixMatches(source.index, term)
+      : iterateIntersection(source.index, [term]);
+  return filterByPinyin(source, candidates, typed, match);
 }
 
 /** The last word of the query may be unfinished. */
@@ -63,26 +85,41 @@ function searchGlossPrefix({ index }: SearchSource, glossWords: readonly string[
   );
 }
 
-/** Yields word indexes, possibly with repeats. */
-export function* searchWords(source: SearchSource, query: string): Generator<number> {
-  const hanzi = extractHanzi(query);
-  if (hanzi) {
-    yield* searchHanzi(source, hanzi);
-    return;
-  }
-  const typed = parseTypedPinyin(query);
+function* searchExact(source: SearchSource, query: string): Generator<number> {
   const phrase = normalizePhrase(query);
-  const glossWords = splitGlossWords(query);
-  // A query such as "men" is both pinyin and a gloss, so the two exact kinds share the first rank.
+  const assignRanks = (wordIndexes: Iterable<number>, penalty: number): RankedWord[] =>
+    Array.from(wordIndexes, wordIndex => ({ wordIndex, rank: wordIndex + penalty }));
+  // A query such as "men" is both pinyin and a gloss, so readings and glosses are ranked together.
   yield* [
-    ...searchPinyin(source, typed, 'exact'),
-    ...iterateIntersection(source.index, [TERM_KINDS.firstGloss + phrase]),
-  ].sort((first, second) => first - second);
-  yield* iterateIntersection(source.index, [TERM_KINDS.gloss + phrase]);
+    ...assignRanks(searchPinyin(source, query, 'exact'), 0),
+    ...assignRanks(iterateIntersection(source.index, [TERM_KINDS.firstGloss + phrase]), 0),
+    ...assignRanks(
+      iterateIntersection(source.index, [TERM_KINDS.gloss + phrase]),
+      LATER_GLOSS_RANK_PENALTY,
+    ),
+  ]
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ wordIndex }) => wordIndex);
+  yield* searchPinyin(source, query, 'neutralVariant');
+}
+
+function* searchPartial(source: SearchSource, query: string): Generator<number> {
+  const glossWords = splitGlossWords(normalizePhrase(query) || query);
   yield* iterateIntersection(
     source.index,
     glossWords.map(glossWord => TERM_KINDS.glossWord + glossWord),
   );
-  yield* searchPinyin(source, typed, 'prefix');
+  yield* searchPinyin(source, query, 'prefix');
   yield* searchGlossPrefix(source, glossWords);
+}
+
+/** Returns word indexes, possibly with repeats. An exact spelling is found by the trie instead. */
+export function searchWords(
+  source: SearchSource,
+  query: string,
+  kind: MatchKind,
+): Iterable<number> {
+  const hanzi = extractHanzi(query);
+  if (hanzi) return kind === 'exact' ? [] : searchHanzi(source, hanzi);
+  return kind === 'exact' ? searchExact(source, query) : searchPartial(source, query);
 }

@@ -1,6 +1,7 @@
 // Reads pinyin as people type it: with marks, numbers or neither, and with ü, v or u:.
+import { listHanCharacters } from '../text';
 import { TONE_MARKS } from './display';
-import { getCitationSyllables, getTone, removeTone, splitSyllables } from './syllables';
+import { getTone, listSpokenTones, removeTone, splitSyllables } from './syllables';
 
 export interface TypedPinyin {
   /** Lower-case letters, with ü as "v". */
@@ -10,6 +11,9 @@ export interface TypedPinyin {
   /** The letter indexes at which a typed separator or digit forces a new syllable. */
   boundaries: Set<number>;
 }
+
+/** 'neutralVariant' differs from the reading only in a neutral tone: xǐhuān for xǐhuan. */
+export type PinyinMatch = 'exact' | 'neutralVariant' | 'prefix' | 'different';
 
 const MAX_TYPED_LENGTH = 200;
 const MAX_SYLLABLE_LENGTH = 6;
@@ -27,7 +31,9 @@ export function parseTypedPinyin(text: string): TypedPinyin | null {
   const decomposed = text
     .toLowerCase()
     .normalize('NFKD')
-    .replace(/u[:\u0308]/g, 'v')
+    .replace(/u:|u\u0308/g, 'v')
+    .replace(/ɑ/g, 'a') // Textbooks print a and g as these IPA letters.
+    .replace(/ɡ/g, 'g')
     .replace(/\u0306/g, TONE_MARKS[2]); // A breve is a common substitute for the caron.
   for (const character of decomposed) {
     const length = typed.letters.length;
@@ -47,11 +53,18 @@ export function parseTypedPinyin(text: string): TypedPinyin | null {
   return typed.letters ? typed : null;
 }
 
-function findTypedTone(typed: TypedPinyin, start: number, end: number): number | undefined {
+/** In "nar3" the digit follows the erhua, but belongs to the syllable before it. */
+function findTypedTone(
+  typed: TypedPinyin,
+  start: number,
+  end: number,
+  nextSyllable: string | undefined,
+): number | undefined {
   for (let index = start; index < end; index++) {
     if (typed.tones.has(index)) return typed.tones.get(index);
   }
-  return undefined;
+  const precedesErhua = nextSyllable === 'r5' && typed.letters[end] === 'r';
+  return precedesErhua && typed.tones.get(end) !== 5 ? typed.tones.get(end) : undefined;
 }
 
 function canBeOneSyllable(typed: TypedPinyin, start: number, end: number): boolean {
@@ -67,30 +80,33 @@ function canBeOneSyllable(typed: TypedPinyin, start: number, end: number): boole
 export function compareTypedPinyin(
   typed: TypedPinyin,
   word: { hanzi: string; pinyin: string },
-): 'exact' | 'prefix' | 'different' {
+): PinyinMatch {
   const syllables = splitSyllables(word.pinyin.toLowerCase());
-  const citations = getCitationSyllables(word.hanzi, word.pinyin);
-  const hasSandhi = /[一不]/.test(word.hanzi);
+  const characters = listHanCharacters(word.hanzi);
+  let wholeMatch: PinyinMatch = 'exact';
   let start = 0;
   for (const [index, syllable] of syllables.entries()) {
     if (start >= typed.letters.length) return 'prefix';
-    const spelling = removeTone(syllable).replace('u:', 'v');
     const isErhua = syllable === 'r5';
-    const isErhuaSpelledOut = isErhua && typed.letters.startsWith('er', start);
-    const expected = isErhuaSpelledOut ? 'er' : spelling;
+    const isErhuaSpelledOut = isErhua && typed.letters[start] === 'e';
+    const expected = isErhuaSpelledOut ? 'er' : removeTone(syllable).replace('u:', 'v');
     const end = Math.min(start + expected.length, typed.letters.length);
     const actual = typed.letters.slice(start, end).replace(/^([jqxy])v/, '$1u');
-    if (!expected.startsWith(actual) && !expected.replace('v', 'u').startsWith(actual)) {
-      return 'different';
+    const hasSameLetters =
+      expected.startsWith(actual) || expected.replace('v', 'u').startsWith(actual);
+    if (!hasSameLetters || !canBeOneSyllable(typed, start, end)) return 'different';
+
+    const tone = findTypedTone(typed, start, end, syllables[index + 1]);
+    const expectedTones = listSpokenTones(characters[index], syllable);
+    if (tone !== undefined && !isErhua && !expectedTones.includes(tone)) {
+      // A lone syllable in the neutral tone is another word: 吗 ma and 妈 mā.
+      if (syllables.length === 1 || (tone !== 5 && getTone(syllable) !== 5)) return 'different';
+      wholeMatch = 'neutralVariant';
     }
-    const tone = findTypedTone(typed, start, end);
-    const acceptsAnyTone = isErhua || (hasSandhi && ['yi1', 'bu4'].includes(citations[index]));
-    const hasWrongTone = tone !== undefined && tone !== getTone(syllable) && !acceptsAnyTone;
-    if (hasWrongTone || !canBeOneSyllable(typed, start, end)) return 'different';
     if (actual.length < expected.length) return typed.boundaries.has(end) ? 'different' : 'prefix';
     start = end;
   }
-  return start === typed.letters.length ? 'exact' : 'different';
+  return start === typed.letters.length ? wholeMatch : 'different';
 }
 
 function isSyllableAt(typed: TypedPinyin, start: number, end: number, isStrict: boolean): boolean {
@@ -115,9 +131,7 @@ function splitTypedSyllables(typed: TypedPinyin, isStrict: boolean): string[] | 
       const rest = syllablesFrom.get(end);
       if (!rest || !isSyllableAt(typed, start, end, isStrict)) continue;
       const spelling = letters.slice(start, end);
-      // In "nar3" the digit follows the erhua but belongs to this syllable.
-      const toneEnd = rest[0] === 'r5' ? end + 1 : end;
-      const tone = spelling === 'r' ? 5 : (findTypedTone(typed, start, toneEnd) ?? 5);
+      const tone = spelling === 'r' ? 5 : (findTypedTone(typed, start, end, rest[0]) ?? 5);
       const stored = spelling.replace(/^([jqxy])v/, '$1u').replace('v', 'u:');
       syllablesFrom.set(start, [stored + tone, ...rest]);
       break;

@@ -13,7 +13,13 @@ export function areCorrectionsValid(corrections: readonly Correction[], body: st
   );
 }
 
-const CONTEXT_LENGTH = 4;
+/** The code units around a correction that locate it in an edited body, in order of preference. */
+const CONTEXT_LENGTHS = [
+  { before: 32, after: 32 },
+  { before: 4, after: 4 },
+  { before: 4, after: 0 },
+  { before: 0, after: 4 },
+];
 
 function countCommonPrefix(first: string, second: string): number {
   let length = 0;
@@ -33,6 +39,34 @@ function countCommonSuffix(first: string, second: string): number {
   return length;
 }
 
+function findOccurrences(text: string, substring: string): number[] {
+  const offsets: number[] = [];
+  let offset = text.indexOf(substring);
+  while (offset !== -1) {
+    offsets.push(offset);
+    offset = text.indexOf(substring, offset + 1);
+  }
+  return offsets;
+}
+
+/** A context identifies an offset only if the edit neither added nor removed an occurrence of it. */
+function findStartByContext(
+  { start, end }: Correction,
+  oldBody: string,
+  newBody: string,
+): number | undefined {
+  for (const { before, after } of CONTEXT_LENGTHS) {
+    const contextStart = Math.max(0, start - before);
+    const context = oldBody.slice(contextStart, end + after);
+    const oldOffsets = findOccurrences(oldBody, context);
+    const newOffsets = findOccurrences(newBody, context);
+    if (oldOffsets.length === newOffsets.length) {
+      return newOffsets[oldOffsets.indexOf(contextStart)] + start - contextStart;
+    }
+  }
+  return undefined;
+}
+
 /** Moves corrections to their offsets in an edited body, and drops those whose text was edited. */
 export function remapCorrections(
   corrections: readonly Correction[],
@@ -42,23 +76,21 @@ export function remapCorrections(
   const prefixLength = countCommonPrefix(oldBody, newBody);
   const suffixLength = countCommonSuffix(oldBody.slice(prefixLength), newBody.slice(prefixLength));
 
-  function findNewStart({ start, end }: Correction, minStart: number): number {
+  function findNewStart(correction: Correction): number | undefined {
+    const { start, end } = correction;
     if (end <= prefixLength) return start;
     if (start >= oldBody.length - suffixLength) return start + newBody.length - oldBody.length;
-    // Between two edits, the correction is located by the characters around it.
-    const leadLength = Math.min(start, CONTEXT_LENGTH);
-    const context = oldBody.slice(start - leadLength, end + CONTEXT_LENGTH);
-    const contextStart = newBody.indexOf(context, Math.max(minStart, prefixLength) - leadLength);
-    return contextStart === -1 ? -1 : contextStart + leadLength;
+    return findStartByContext(correction, oldBody, newBody);
   }
 
-  const remapped: Correction[] = [];
-  let previousEnd = 0;
-  for (const correction of corrections) {
-    const start = findNewStart(correction, previousEnd);
-    if (start < previousEnd) continue;
-    previousEnd = start + correction.end - correction.start;
-    remapped.push({ ...correction, start, end: previousEnd });
-  }
-  return remapped;
+  const moved = corrections.flatMap(correction => {
+    const start = findNewStart(correction);
+    if (start === undefined) return [];
+    return { ...correction, start, end: start + correction.end - correction.start };
+  });
+  return moved
+    .sort((first, second) => first.start - second.start)
+    .filter(
+      ({ end }, index, sorted) => index + 1 === sorted.length || end <= sorted[index + 1].start,
+    );
 }

@@ -1,7 +1,7 @@
 // Turns what was typed, pasted or picked into the title and body that are saved.
 import type { InputProblem } from '../inputError';
 import { DEFAULT_TITLE_LENGTH, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../limits';
-import { countCodePoints, takeCodePoints } from '../text';
+import { countCodePoints, removeInvisibleCharacters, takeCodePoints } from '../text';
 import { extractDialogue } from './subtitles';
 
 export interface Draft {
@@ -11,11 +11,13 @@ export interface Draft {
 
 /** Normalizes line breaks and reduces subtitles to their dialogue. All else stays as written. */
 export function cleanBody(text: string): string {
-  return extractDialogue(text.replace(/^\ufeff/, '').replace(/\r\n?|[\u2028\u2029]/g, '\n'));
+  return extractDialogue(
+    text.replace(/^\ufeff/, '').replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n'),
+  );
 }
 
 export function findBodyProblem(body: string): InputProblem | undefined {
-  if (!/[^\s\u200b-\u200f]/.test(body)) return { code: 'textEmpty' };
+  if (removeInvisibleCharacters(body).trim() === '') return { code: 'textEmpty' };
   const length = countCodePoints(body);
   return length > MAX_TEXT_LENGTH ? { code: 'textTooLong', length } : undefined;
 }
@@ -25,5 +27,6 @@ export function findTitleProblem(title: string): InputProblem | undefined {
 }
 
 export function createDefaultTitle(body: string): string {
-  return takeCodePoints(body.trim().replace(/\s+/g, ' '), DEFAULT_TITLE_LENGTH).trim();
+  const singleLine = removeInvisibleCharacters(body).trim().replace(/\s+/g, ' ');
+  return takeCodePoints(singleLine, DEFAULT_TITLE_LENGTH).trim();
 }

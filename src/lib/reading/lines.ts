@@ -1,5 +1,6 @@
 // Breaks tokens into lines. Hanzi are one em wide, so the lines are known without rendering them.
 // Each line is then a list row of fixed height, and the length of a text does not affect scrolling.
+import { removeInvisibleCharacters } from '../text';
 import type { Token } from './segment';
 
 export interface Line {
@@ -12,8 +13,8 @@ export interface Line {
   paragraphIndex: number;
 }
 
-const CANNOT_START_LINE = /^[，。！？、；：”’」』）】》〉…—～％·,.!?;:)\]% ]/;
-const CANNOT_END_LINE = /^[“‘「『（【《〈([]/;
+const CANNOT_START_LINE = /^[，。．！？、；：”’」』）］｝〕〗】》〉…—～％·,.!?;:)\]% ]/;
+const CANNOT_END_LINE = /^[“‘「『（［｛〔〖【《〈([]/;
 
 /** Returns the last index up to `overflowIndex` at which the line from `startIndex` may break. */
 function findBreakIndex(
@@ -52,13 +53,14 @@ export function breakLines(
   }
 
   tokens.forEach((token, index) => {
-    if (token.text === '\n') {
+    // A line break's token also holds the invisible characters next to it.
+    if (token.text.includes('\n')) {
       if (index > startIndex) {
         endLine(index);
         paragraphIndex++;
       }
       startIndex++;
-      textOffset++;
+      textOffset += token.text.length;
       width = 0;
       return;
     }
@@ -68,8 +70,9 @@ export function breakLines(
     if (breakIndex === undefined && index - startIndex < MAX_UNBREAKABLE_TOKENS) return;
     endLine(breakIndex ?? index);
     width = 0;
-    for (let carried = startIndex; carried <= index; carried++)
+    for (let carried = startIndex; carried <= index; carried++) {
       width += measureToken(tokens[carried]);
+    }
   });
   if (startIndex < tokens.length) endLine(tokens.length);
   return lines;
@@ -78,8 +81,9 @@ export function breakLines(
 /** Returns a slight overestimate of the width of `text` in ems. */
 export function estimateTextWidth(text: string): number {
   let width = 0;
-  for (const character of text) {
+  for (const character of removeInvisibleCharacters(text)) {
     if (character >= '\u2000') width += character.length === 1 ? 1 : 1.3;
+    else if (/[·×÷±§¶]/.test(character)) width += 1;
     else if (/[MWmw@%]/.test(character)) width += 0.93;
     else if (/[ ijl.,:;'!|()]/.test(character)) width += 0.32;
     else width += /[a-z0-9]/.test(character) ? 0.59 : 0.72;

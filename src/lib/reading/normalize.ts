@@ -1,11 +1,9 @@
 // Produces the form of a text that is looked up. The original text is what is displayed.
+import { INVISIBLE_PATTERN } from '../text';
 
-/** Soft hyphen, zero-width and direction characters, word joiner, BOM and variation selectors. */
-const INVISIBLE =
-  '[\\u00ad\\u200b-\\u200f\\u202a-\\u202e\\u2060\\ufeff]|[\\ufe00-\\ufe0f]|\\udb40[\\udd00-\\uddef]';
 /** Radicals and compatibility ideographs, which PDF extraction puts in place of ordinary hanzi. */
 const VARIANT_FORM = '[\\u2e80-\\u2fd5\\uf900-\\ufad9]|\\ud87e[\\udc00-\\ude1d]';
-const IRREGULAR_CHARACTERS = new RegExp(`(${INVISIBLE})|${VARIANT_FORM}`, 'g');
+const IRREGULAR_CHARACTERS = new RegExp(`(${INVISIBLE_PATTERN})|${VARIANT_FORM}`, 'g');
 
 export type RadicalEquivalents = Readonly<Record<string, string | undefined>>;
 

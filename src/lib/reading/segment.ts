@@ -26,14 +26,15 @@ export interface Matcher {
   findLongestMatch(text: string, offset: number): Match | undefined;
 }
 
-const ALPHANUMERIC = '[0-9A-Za-zÀ-ÖØ-öø-ɏ０-９Ａ-Ｚａ-ｚ]';
+const ALPHANUMERIC = '[0-9A-Za-zÀ-ÖØ-öø-ɏ]';
 const SURROGATE_PAIR = '[\\ud800-\\udbff][\\udc00-\\udfff]';
 /** A run of emoji stays one token, because splitting a sequence changes how it is drawn. */
 const EMOJI_RUN = '(?:[\\ud83c-\\ud83e][\\udc00-\\udfff]|[\\u2600-\\u27bf]){1,8}';
-/** The bound keeps a long URL or number wrappable. */
+/** The bounds keep a long URL or number wrappable. */
 const LATIN_WORD = `${ALPHANUMERIC}(?:[.'’]?${ALPHANUMERIC}|[\\u0300-\\u036f]){0,23}`;
+const FULL_WIDTH_WORD = '[０-９Ａ-Ｚａ-ｚ]{1,6}';
 const UNMATCHED_TOKEN = new RegExp(
-  `(${HAN_PATTERN})|${LATIN_WORD}|${EMOJI_RUN}|${SURROGATE_PAIR}|[^]`,
+  `(${HAN_PATTERN})|${LATIN_WORD}|${FULL_WIDTH_WORD}|${EMOJI_RUN}|${SURROGATE_PAIR}|[^]`,
   'y',
 );
 

@@ -9,8 +9,13 @@ export interface TextRange {
 
 /** The code points kept on each side of the word, so that a text without punctuation fits a card. */
 const MAX_CONTEXT_LENGTH = 40;
-const UP_TO_LAST_SENTENCE_END = /^[^]*[。！？!?；\n][”’」』）]*/;
-const UP_TO_FIRST_SENTENCE_END = /^[^。！？!?；\n]*[。！？!?]*[”’」』）]*/;
+/** A period before a letter or digit is part of a number, an abbreviation or an address. */
+const FINAL_PUNCTUATION = '(?:[。！？!?]|[.．](?![0-9A-Za-z０-９]))';
+const CLOSING_MARKS = '[”’」』）]*';
+const UP_TO_LAST_SENTENCE_END = new RegExp(`^[^]*(?:${FINAL_PUNCTUATION}|[；\\n])${CLOSING_MARKS}`);
+const UP_TO_FIRST_SENTENCE_END = new RegExp(
+  `^[^]*?(?:${FINAL_PUNCTUATION}+${CLOSING_MARKS}|(?=[；\\n])|$)`,
+);
 
 export function extractSentence(body: string, { start, end }: TextRange): SourceSentence {
   // The slices are longer than MAX_CONTEXT_LENGTH code points, so a split surrogate is cut off below.

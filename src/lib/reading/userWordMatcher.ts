@@ -8,13 +8,21 @@ import { createWordToken, type Match, type Matcher } from './segment';
 export function addUserWords(base: Matcher, userWords: Iterable<Word>): Matcher {
   const matchesByText = new Map<string, Match>();
   const maxLengthsByFirstCode = new Map<number, number>();
-  for (const word of userWords) {
-    const { text } = base.normalizeText(word.hanzi);
-    if (!isAllHan(text) || countCodePoints(text) > MAX_WORD_LENGTH) continue;
-    const token = createWordToken(text, word.id);
+
+  function addSpelling(spelling: string, wordId: string): void {
+    const { text } = base.normalizeText(spelling);
+    if (!isAllHan(text) || countCodePoints(text) > MAX_WORD_LENGTH) return;
+    // A merged backup can repeat a spelling. The first word is the one that the learner edits.
+    if (matchesByText.has(text)) return;
+    const token = createWordToken(text, wordId);
     matchesByText.set(text, { text, tokenClass: '@name', token, cues: undefined });
     const code = text.charCodeAt(0);
     maxLengthsByFirstCode.set(code, Math.max(text.length, maxLengthsByFirstCode.get(code) ?? 0));
+  }
+
+  for (const { id, hanzi, traditional } of userWords) {
+    addSpelling(hanzi, id);
+    if (traditional) addSpelling(traditional, id);
   }
   if (matchesByText.size === 0) return base;
 

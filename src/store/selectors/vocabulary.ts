@@ -1,10 +1,15 @@
 // The Library's vocabulary list: filters and search over all three sources of words.
 import { createSelector } from '@reduxjs/toolkit';
 
-import { extractHanzi, searchWords, type SearchSource } from '../../data/search/search';
+import {
+  extractHanzi,
+  searchWords,
+  type MatchKind,
+  type SearchSource,
+} from '../../data/search/search';
 import { buildTermIndex } from '../../data/search/termIndex';
 import { listWordTerms } from '../../data/search/terms';
-import { getLevelDeckId, HSK_LEVELS, type HskLevel } from '../../lib/content';
+import { getLevelDeckId, HSK_LEVELS, type HskLevel, type Word } from '../../lib/content';
 import { MAX_QUERY_LENGTH } from '../../lib/limits';
 import { takeCodePoints } from '../../lib/text';
 import type { RootState } from '../store';
@@ -32,21 +37,35 @@ const selectUserWordSource = createSelector(
   },
 );
 
-/** Yields built-in words, then the learner's own, then the dictionary's, possibly with repeats. */
+function* searchUserWordIds(state: RootState, query: string, kind: MatchKind): Generator<string> {
+  const source = selectUserWordSource(state);
+  for (const wordIndex of searchWords(source, query, kind)) yield source.getWordAt(wordIndex).id;
+}
+
+/** The dictionary writes Latin letters in upper case, as in T恤, and its commas at full width. */
+function findWordsBySpelling(state: RootState, query: string): Word[] {
+  const spellings = [query, query.toUpperCase().replace(/,/g, '，'), extractHanzi(query)];
+  return spellings.map(selectWordFinder(state)).find(words => words.length > 0) ?? [];
+}
+
+/** Yields built-in words and the learner's own, then the dictionary's, possibly with repeats. */
 function* iterateMatchingIds(state: RootState, query: string): Generator<string> {
   const { dictionary } = state.content;
   // The word with exactly this spelling comes first, even if only the dictionary has it.
-  const exactWords = selectWordFinder(state)(extractHanzi(query));
-  const builtinExactWords = exactWords.filter(word => word.source === 'builtin');
-  yield* (builtinExactWords.length > 0 ? builtinExactWords : exactWords).map(word => word.id);
+  const exactWords = findWordsBySpelling(state, query);
+  const hasBuiltinWord = exactWords.some(word => word.source === 'builtin');
+  yield* exactWords
+    .filter(word => !hasBuiltinWord || word.source !== 'cedict')
+    .map(word => word.id);
 
-  yield* dictionary.searchWordIds('search-builtin', query);
-  yield* dictionary.searchWordIds('search-senses', query);
-  const userWordSource = selectUserWordSource(state);
-  for (const wordIndex of searchWords(userWordSource, query))
-    yield userWordSource.getWordAt(wordIndex).id;
+  for (const kind of ['exact', 'partial'] as const) {
+    yield* dictionary.searchWordIds('search-builtin', query, kind);
+    yield* searchUserWordIds(state, query, kind);
+    yield* dictionary.searchWordIds('search-senses', query, kind);
+  }
   yield* exactWords.map(word => word.id);
-  yield* dictionary.searchWordIds('search-cedict', query);
+  yield* dictionary.searchWordIds('search-cedict', query, 'exact');
+  yield* dictionary.searchWordIds('search-cedict', query, 'partial');
 }
 
 function listStarredIds(state: RootState): string[] {
