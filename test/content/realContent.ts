@@ -1,0 +1,12 @@
+// The output of `npm run content`.
+import { countStrings } from '../../src/data/packed';
+import { createGeneratedAssetLoader } from '../../tools/content/generated';
+import { openStore } from '../support/openStore';
+
+export const loadAsset = createGeneratedAssetLoader();
+export const { dictionary, catalog } = openStore({ loadAsset }).getState().content;
+
+export function listAllWords() {
+  const wordCount = countStrings(loadAsset('lexicon').wordIds);
+  return Array.from({ length: wordCount }, (_, wordIndex) => dictionary.getWordAt(wordIndex));
+}
