@@ -24,6 +24,7 @@ export default defineConfig({
   webServer: {
     command: `npm run dev -- --port ${PORT} --strictPort`,
     port: PORT,
+    env: { ZILU_VITE_CACHE: `node_modules/.vite-${PORT}` },
     // Setting ZILU_TEST_PORT to the port of a running `npm run dev` tests against that server.
     reuseExistingServer: process.env.ZILU_TEST_PORT !== undefined,
     timeout: 300_000,

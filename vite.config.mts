@@ -11,6 +11,8 @@ const resolvePath = (relativePath: string): string =>
 export default defineConfig({
   root: resolvePath('dev'),
   publicDir: resolvePath('assets'),
+  // Two servers cannot share a dependency cache, so the browser tests name their own.
+  cacheDir: resolvePath(process.env.ZILU_VITE_CACHE ?? 'node_modules/.vite'),
   // Without this, a missing clip would be answered with index.html.
   appType: 'mpa',
   plugins: [

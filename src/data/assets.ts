@@ -13,7 +13,7 @@ import type { PackedIntegers, PackedStrings } from './packed';
 import type { TermIndex } from './search/termIndex';
 import type { Trie } from './trie';
 
-export const WORDS_PER_SHARD = 1024;
+export const WORDS_PER_SHARD = 512;
 
 export interface StoredCue {
   wordIndex: number;
@@ -23,13 +23,16 @@ export interface StoredCue {
 
 /**
  * A word index is a rank: built-in words by level and frequency, then dictionary words by frequency.
- * A group is the list of words that one spelling leads to; the trie's values are group indexes.
+ * A trie value is a word index or, for a spelling with several words, `wordCount` plus a group index.
  */
 export interface LexiconAsset {
   trie: Trie;
   /** Per group: its word indexes as PackedIntegers, likeliest reading first. */
   groups: PackedStrings;
-  wordIds: PackedStrings;
+  wordCount: number;
+  /** Per word: the two halves of its id. Apart, the ASCII half takes one byte per character. */
+  spellings: PackedStrings;
+  idSuffixes: PackedStrings;
   /** Per word: one code unit, an index into TOKEN_CLASSES. */
   tokenClasses: string;
   /** Per spelling: StoredCue[] as JSON. */

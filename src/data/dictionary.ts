@@ -12,7 +12,7 @@ import {
   type StoredCue,
   type StoredWord,
 } from './assets';
-import { readInteger, readString, unpackIntegers } from './packed';
+import { readString, unpackIntegers } from './packed';
 import { searchWords, type MatchKind } from './search/search';
 import { findLongestNode, findValue, getKeyLength, getNodeValue, NO_NODE } from './trie';
 
@@ -28,7 +28,8 @@ export class Dictionary implements Matcher {
   }
 
   getWordIdAt(wordIndex: number): string {
-    return readString(this.lexicon.wordIds, wordIndex);
+    const { spellings, idSuffixes } = this.lexicon;
+    return readString(spellings, wordIndex) + readString(idSuffixes, wordIndex);
   }
 
   getWordAt(wordIndex: number): Word {
@@ -53,9 +54,8 @@ export class Dictionary implements Matcher {
 
   /** Returns the words with this simplified or traditional spelling, likeliest reading first. */
   findWordIndexes(spelling: string): number[] {
-    const groupIndex = findValue(this.lexicon.trie, spelling);
-    if (groupIndex === undefined) return [];
-    return unpackIntegers(readString(this.lexicon.groups, groupIndex));
+    const trieValue = findValue(this.lexicon.trie, spelling);
+    return trieValue === undefined ? [] : this.getWordIndexes(trieValue);
   }
 
   /** Like findWordIndexes, for a spelling that may hold radicals or invisible characters. */
@@ -89,20 +89,32 @@ export class Dictionary implements Matcher {
     return match;
   }
 
-  private createMatch(spelling: string, groupIndex: number): Match {
-    const wordIndex = readInteger(readString(this.lexicon.groups, groupIndex), 0);
-    const cuesJson = this.lexicon.cues[spelling];
-    const storedCues = cuesJson ? (JSON.parse(cuesJson) as StoredCue[]) : undefined;
+  private getWordIndexes(trieValue: number): number[] {
+    const { groups, wordCount } = this.lexicon;
+    return trieValue < wordCount
+      ? [trieValue]
+      : unpackIntegers(readString(groups, trieValue - wordCount));
+  }
+
+  private createMatch(spelling: string, trieValue: number): Match {
+    const hasOneReading = trieValue < this.lexicon.wordCount;
+    const wordIndex = hasOneReading ? trieValue : this.getWordIndexes(trieValue)[0];
     return {
       text: spelling,
       tokenClass: TOKEN_CLASSES[this.lexicon.tokenClasses.charCodeAt(wordIndex)],
       token: createWordToken(spelling, this.getWordIdAt(wordIndex)),
-      cues: storedCues?.map(cue => ({
-        before: new Set(cue.before),
-        after: new Set(cue.after),
-        result: createWordToken(spelling, this.getWordIdAt(cue.wordIndex)),
-      })),
+      cues: hasOneReading ? undefined : this.parseCues(spelling),
     };
+  }
+
+  private parseCues(spelling: string): Match['cues'] {
+    const cuesJson = this.lexicon.cues[spelling];
+    if (cuesJson === undefined) return undefined;
+    return (JSON.parse(cuesJson) as StoredCue[]).map(cue => ({
+      before: new Set(cue.before),
+      after: new Set(cue.after),
+      result: createWordToken(spelling, this.getWordIdAt(cue.wordIndex)),
+    }));
   }
 
   private parseWord(wordIndex: number): Word {

@@ -4,12 +4,16 @@ import { readInteger, type PackedIntegers } from './packed';
 
 export interface Trie {
   labels: string;
-  /** Per node: `base * 2`, plus 1 if the reader may match the key that ends there. Leaves have base 0. */
+  /** Per node: its flags, and above them the value of a leaf or the base of an inner node. */
   links: PackedIntegers;
-  /** Per node: the value of the key that ends there plus 1, or 0 if none does. */
-  values: PackedIntegers;
 }
 
+/** The reader may match the key that ends at this node. */
+export const MATCHABLE_FLAG = 1;
+export const LEAF_FLAG = 2;
+export const FLAG_BITS = 2;
+/** A key that ends at an inner node has its value in a leaf with this label. Free slots have 0. */
+export const KEY_END_LABEL = 1;
 export const ROOT_BASE = 1;
 export const NO_NODE = -1;
 
@@ -17,41 +21,47 @@ export const NO_NODE = -1;
 export function findLongestNode({ labels, links }: Trie, text: string, offset: number): number {
   let longestNode = NO_NODE;
   let base = ROOT_BASE;
-  for (let index = offset; base !== 0 && index < text.length; index++) {
+  for (let index = offset; ; index++) {
+    // Past the end of either string the code is NaN, which equals nothing.
     const code = text.charCodeAt(index);
     const node = base + code;
-    if (code === 0 || labels.charCodeAt(node) !== code) break;
+    if (labels.charCodeAt(node) !== code || code === 0) return longestNode;
     const link = readInteger(links, node);
-    if (link & 1) longestNode = node;
-    base = link >> 1;
+    if (link & MATCHABLE_FLAG) longestNode = node;
+    if (link & LEAF_FLAG) return longestNode;
+    base = link >> FLAG_BITS;
   }
-  return longestNode;
 }
 
-export function getNodeValue(trie: Trie, node: number): number | undefined {
-  const stored = readInteger(trie.values, node);
-  return stored === 0 ? undefined : stored - 1;
+/** Returns the value of the key that ends at `node`, if one does. */
+export function getNodeValue({ labels, links }: Trie, node: number): number | undefined {
+  const link = readInteger(links, node);
+  if (link & LEAF_FLAG) return link >> FLAG_BITS;
+  const leaf = (link >> FLAG_BITS) + KEY_END_LABEL;
+  return labels.charCodeAt(leaf) === KEY_END_LABEL
+    ? readInteger(links, leaf) >> FLAG_BITS
+    : undefined;
 }
 
 /** Returns the length of the key that starts at `offset` of `text` and ends at `node`. */
 export function getKeyLength(trie: Trie, text: string, offset: number, node: number): number {
-  let base = ROOT_BASE;
-  let index = offset;
-  while (base + text.charCodeAt(index) !== node) {
-    base = readInteger(trie.links, base + text.charCodeAt(index)) >> 1;
-    index++;
+  let length = 1;
+  for (let current = ROOT_BASE + text.charCodeAt(offset); current !== node; length++) {
+    current = (readInteger(trie.links, current) >> FLAG_BITS) + text.charCodeAt(offset + length);
   }
-  return index - offset + 1;
+  return length;
 }
 
 export function findValue(trie: Trie, key: string): number | undefined {
   let node = NO_NODE;
-  let base = ROOT_BASE;
+  let link = ROOT_BASE << FLAG_BITS;
   for (let index = 0; index < key.length; index++) {
     const code = key.charCodeAt(index);
-    node = base + code;
-    if (base === 0 || code === 0 || trie.labels.charCodeAt(node) !== code) return undefined;
-    base = readInteger(trie.links, node) >> 1;
+    node = (link >> FLAG_BITS) + code;
+    if (link & LEAF_FLAG || code <= KEY_END_LABEL || trie.labels.charCodeAt(node) !== code) {
+      return undefined;
+    }
+    link = readInteger(trie.links, node);
   }
   return node === NO_NODE ? undefined : getNodeValue(trie, node);
 }

@@ -22,11 +22,6 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
   return chunks;
 }
 
-/** Like `arrays.flat()`, but a single array is returned without being copied. */
-export function concatArrays<Item>(arrays: Item[][]): Item[] {
-  return arrays.length === 1 ? arrays[0] : arrays.flat();
-}
-
 /** Binary search over indexes 0 to `length - 1`, of which the matching ones must come first. */
 export function countLeadingMatches(length: number, isMatch: (index: number) => boolean): number {
   let low = 0;

@@ -5,13 +5,13 @@ import { analyse } from 'chardet';
 import { InputError, type InputProblem } from './inputError';
 
 const DETECTION_BYTES = 4096;
-/** The encodings of Chinese text. Of two that chardet rates equally, the earlier is used. */
+/** Of two encodings that chardet rates equally, the earlier is used. */
 const SUPPORTED_ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'GB18030', 'Big5'];
 
 type Decode = (bytes: Uint8Array, options?: { stream: boolean }) => string;
 
 /** The returned function throws `problem` on an unsupported encoding or an invalid byte. */
-export function createTextDecoder(encoding: string, problem: InputProblem): Decode {
+export function createTextDecoder(encoding: string | undefined, problem: InputProblem): Decode {
   let decoder: InstanceType<typeof TextDecoder> | undefined;
   return (bytes, options) => {
     try {
@@ -23,21 +23,12 @@ export function createTextDecoder(encoding: string, problem: InputProblem): Deco
   };
 }
 
-function detectEncoding(bytes: Uint8Array): string {
-  // chardet cannot tell GB18030 from Big5 below 11 hanzi, so a short file is repeated.
-  const sample = Uint8Array.from(
-    { length: DETECTION_BYTES },
-    (_, index) => bytes[index % bytes.length],
-  );
-  const matches = analyse(sample);
-  const [bestMatch] = SUPPORTED_ENCODINGS.flatMap(encoding =>
-    matches.filter(match => match.name === encoding),
-  ).sort((first, second) => second.confidence - first.confidence);
-  return bestMatch?.name ?? 'UTF-8';
-}
-
 export function decodeTextFile(bytes: Uint8Array): string {
-  const text = createTextDecoder(detectEncoding(bytes), { code: 'fileNotText' })(bytes);
+  const matches = analyse(bytes.subarray(0, DETECTION_BYTES));
+  const [bestMatch] = SUPPORTED_ENCODINGS.flatMap(name =>
+    matches.filter(match => match.name === name),
+  ).sort((first, second) => second.confidence - first.confidence);
+  const text = createTextDecoder(bestMatch?.name, { code: 'fileNotText' })(bytes);
   // Binary content that happens to be valid in the encoding decodes to control characters.
   // eslint-disable-next-line no-control-regex
   if (/[\x00-\x08]/.test(text)) throw new InputError({ code: 'fileNotText' });

@@ -1,5 +1,4 @@
 // The output of `npm run content`.
-import { countStrings } from '../../src/data/packed';
 import { createGeneratedAssetLoader } from '../../tools/content/generated';
 import { openStore } from '../support/openStore';
 
@@ -7,6 +6,6 @@ export const loadAsset = createGeneratedAssetLoader();
 export const { dictionary, catalog } = openStore({ loadAsset }).getState().content;
 
 export function listAllWords() {
-  const wordCount = countStrings(loadAsset('lexicon').wordIds);
+  const wordCount = loadAsset('lexicon').wordCount;
   return Array.from({ length: wordCount }, (_, wordIndex) => dictionary.getWordAt(wordIndex));
 }

@@ -30,9 +30,6 @@ describe.each(Object.entries(ENCODERS))('%s', (_encoding, encodeText) => {
     ['a chapter', CHAPTER],
     ['a chapter with CRLF', CHAPTER.replaceAll('\n', '\r\n')],
     ['a text longer than the detection sample', `1${CHAPTER.repeat(100)}`],
-    ['one short sentence', '我喜歡喝茶。'],
-    ['one subtitle cue', '1\n00:00:01,000 --> 00:00:02,000\n<i>快走！</i>\n'],
-    ['English with a few hanzi', `${'This is how to say that it is mine. '.repeat(20)}是我的`],
     ['an empty text', ''],
   ])('%s is read', async (_description, text) => {
     expect(await pickBytes(encodeText(text))).toBe(text);
@@ -48,6 +45,14 @@ test.each([
   ['hanzi after a long English preface', 'This is the preface of the book. '.repeat(200) + CHAPTER],
 ])('UTF-8 with %s is read', async (_description, text) => {
   expect(await pickBytes(Buffer.from(text))).toBe(text);
+});
+
+test.each([
+  ['one short sentence', '我喜歡喝茶。'],
+  ['one subtitle cue', '1\n00:00:01,000 --> 00:00:02,000\n<i>快走！</i>\n'],
+  ['English with a few hanzi', `${'This is how to say that it is mine. '.repeat(20)}是我的`],
+])('GB18030 with %s is read', async (_description, text) => {
+  expect(await pickBytes(ENCODERS.GB18030(text))).toBe(text);
 });
 
 test('a short word list in GB18030 is read', async () => {

@@ -1,6 +1,13 @@
 // Builds the double-array trie that src/data/trie.ts reads.
 import { packIntegers } from '../../src/data/packed';
-import { ROOT_BASE, type Trie } from '../../src/data/trie';
+import {
+  FLAG_BITS,
+  KEY_END_LABEL,
+  LEAF_FLAG,
+  MATCHABLE_FLAG,
+  ROOT_BASE,
+  type Trie,
+} from '../../src/data/trie';
 
 export interface TrieKey {
   key: string;
@@ -15,7 +22,11 @@ interface TreeNode {
   entry?: TrieKey;
 }
 
-/** Returns every node, the root first. */
+const MAX_SLOT_COUNT = 1 << 21;
+/** How far before the previous node's base a search starts. More is denser, and slower to build. */
+const SEARCH_LOOKBACK = 3000;
+
+/** Returns the inner nodes, the root first. */
 function buildTree(keys: readonly TrieKey[]): TreeNode[] {
   const nodes: TreeNode[] = [{ children: new Map(), base: 0 }];
   for (const entry of keys) {
@@ -32,53 +43,62 @@ function buildTree(keys: readonly TrieKey[]): TreeNode[] {
     }
     node.entry = entry;
   }
-  return nodes;
+  const innerNodes = nodes.filter(node => node.children.size > 0);
+  for (const { children, entry } of innerNodes) {
+    if (!entry) continue;
+    children.set(KEY_END_LABEL, {
+      children: new Map(),
+      base: 0,
+      entry: { ...entry, isMatchable: false },
+    });
+  }
+  return innerNodes;
 }
 
-/** Gives each inner node a base at which its children's slots are free, and returns the slots. */
-function assignBases([root, ...descendants]: TreeNode[]): (TreeNode | undefined)[] {
-  const slots: (TreeNode | undefined)[] = Array.from({ length: 0x10000 });
-  const usedBases = new Set<number>();
+/** Gives each node a unique base at which its children's slots are free. Returns the slot count. */
+function assignBases([root, ...descendants]: TreeNode[]): number {
+  const usedSlots = new Uint8Array(MAX_SLOT_COUNT);
+  const usedBases = new Uint8Array(MAX_SLOT_COUNT);
 
-  function occupySlots(node: TreeNode, base: number): void {
-    node.base = base;
-    usedBases.add(base);
-    for (const [code, child] of node.children) {
-      // Filling the gap keeps the array dense; a sparse array is many times slower.
-      while (slots.length < base + code) slots.push(undefined);
-      slots[base + code] = child;
-    }
+  function isBaseFree(base: number, codes: readonly number[]): boolean {
+    for (const code of codes) if (usedSlots[base + code]) return false;
+    return !usedBases[base];
   }
 
-  occupySlots(root, ROOT_BASE);
-  const innerNodes = descendants
-    .filter(node => node.children.size > 0)
-    .sort((first, second) => second.children.size - first.children.size);
-  // Next-fit within each power of two of child count: narrower nodes fill the gaps of wider ones.
-  let base = ROOT_BASE;
-  let sizeClass = -1;
-  for (const node of innerNodes) {
+  // Wide nodes go first. Each narrower size starts again from the front, to fill their gaps.
+  descendants.sort((first, second) => second.children.size - first.children.size);
+  let previous = root;
+  for (const node of [root, ...descendants]) {
     const codes = [...node.children.keys()];
-    if (Math.clz32(codes.length) !== sizeClass) base = ROOT_BASE;
-    sizeClass = Math.clz32(codes.length);
-    while (usedBases.has(base) || codes.some(code => slots[base + code])) base++;
-    occupySlots(node, base);
+    const hasSameSize = node.children.size === previous.children.size;
+    let base = Math.max(ROOT_BASE, hasSameSize ? previous.base - SEARCH_LOOKBACK : ROOT_BASE);
+    while (!isBaseFree(base, codes)) base++;
+    if (base + 0xffff >= MAX_SLOT_COUNT)
+      throw new Error(`The trie exceeds ${MAX_SLOT_COUNT} slots`);
+    usedBases[base] = 1;
+    for (const code of codes) usedSlots[base + code] = 1;
+    node.base = base;
+    previous = node;
   }
-  return slots;
+  return usedSlots.lastIndexOf(1) + 1;
+}
+
+function encodeLink({ children, base, entry }: TreeNode): number {
+  const flags = entry?.isMatchable ? MATCHABLE_FLAG : 0;
+  if (entry && children.size === 0) return (entry.value << FLAG_BITS) | LEAF_FLAG | flags;
+  return (base << FLAG_BITS) | flags;
 }
 
 export function buildTrie(keys: readonly TrieKey[]): Trie {
-  const nodes = buildTree(keys);
-  const slots = assignBases(nodes);
-  const labels = slots.map(() => '\0');
-  for (const node of nodes) {
-    for (const code of node.children.keys()) labels[node.base + code] = String.fromCharCode(code);
+  const innerNodes = buildTree(keys);
+  const slotCount = assignBases(innerNodes);
+  const labels = new Array<string>(slotCount).fill('\0');
+  const links = new Uint32Array(slotCount);
+  for (const { base, children } of innerNodes) {
+    for (const [code, child] of children) {
+      labels[base + code] = String.fromCharCode(code);
+      links[base + code] = encodeLink(child);
+    }
   }
-  return {
-    labels: labels.join(''),
-    links: packIntegers(
-      slots.map(node => (node ? node.base * 2 + (node.entry?.isMatchable ? 1 : 0) : 0)),
-    ),
-    values: packIntegers(slots.map(node => (node?.entry ? node.entry.value + 1 : 0))),
-  };
+  return { labels: labels.join(''), links: packIntegers(links) };
 }

@@ -57,7 +57,7 @@ export function compileLexicon(
     readingCues.filter(cue => !cue.isDefault),
     cue => cue.hanzi,
   );
-  const groupIndexes = new Map<string, number>();
+  const groups: string[] = [];
   const keys: TrieKey[] = [];
   const cues: Record<string, string> = {};
 
@@ -68,9 +68,9 @@ export function compileLexicon(
         scoreReading(spelling, second, defaultWords, sources),
       ),
     );
-    const group = packIntegers(words.map(word => wordList.getIndex(word)));
-    const value = groupIndexes.get(group) ?? groupIndexes.size;
-    groupIndexes.set(group, value);
+    const wordIndexes = words.map(word => wordList.getIndex(word));
+    const value = words.length === 1 ? wordIndexes[0] : wordList.words.length + groups.length;
+    if (words.length > 1) groups.push(packIntegers(wordIndexes));
     const isMatchable = isAllHan(spelling) && countCodePoints(spelling) <= MAX_WORD_LENGTH;
     keys.push({ key: spelling, value, isMatchable });
 
@@ -83,8 +83,10 @@ export function compileLexicon(
 
   return {
     trie: buildTrie(keys),
-    groups: packStrings([...groupIndexes.keys()]),
-    wordIds: packStrings(wordList.words.map(word => word.id)),
+    groups: packStrings(groups),
+    wordCount: wordList.words.length,
+    spellings: packStrings(wordList.words.map(word => word.hanzi)),
+    idSuffixes: packStrings(wordList.words.map(word => word.id.slice(word.hanzi.length))),
     tokenClasses: wordList.words
       .map(word => String.fromCharCode(TOKEN_CLASSES.indexOf(getTokenClass(word, sources))))
       .join(''),

@@ -27,7 +27,7 @@ export const library = defineMessages(
   },
   {
     segments: {
-      vocabulary: 'Vocabulario',
+      vocabulary: 'Palabras',
       decks: 'Mazos',
       grammar: 'Gramática',
       chengyu: 'Chengyu',

@@ -23,7 +23,7 @@ export const problems = defineMessages<ProblemMessages>(
       `This text has ${english.formatNumber(length)} characters and the limit is ${english.formatNumber(MAX_TEXT_LENGTH)}. Split it into parts.`,
     titleTooLong: () => `A title can have at most ${MAX_TITLE_LENGTH} characters.`,
     fileNotText: () =>
-      'This is not a text file, or its encoding is damaged. Choose a .txt, .srt or .vtt file.',
+      'This is not a text file, or its encoding is damaged. Choose a plain text file, such as .txt, .csv or .srt.',
     fileTooLarge: ({ maxBytes }) =>
       `This file is larger than the limit of ${maxBytes / BYTES_PER_MEGABYTE} MB.`,
     deckNameEmpty: () => 'Give the deck a name.',
@@ -55,7 +55,7 @@ export const problems = defineMessages<ProblemMessages>(
       `Este texto tiene ${spanish.formatNumber(length)} caracteres y el límite es de ${spanish.formatNumber(MAX_TEXT_LENGTH)}. Divídelo en partes.`,
     titleTooLong: () => `El título puede tener ${MAX_TITLE_LENGTH} caracteres como máximo.`,
     fileNotText: () =>
-      'No es un archivo de texto o su codificación está dañada. Elige un archivo .txt, .srt o .vtt.',
+      'No es un archivo de texto o su codificación está dañada. Elige un archivo de texto simple, como .txt, .csv o .srt.',
     fileTooLarge: ({ maxBytes }) =>
       `Este archivo supera el límite de ${maxBytes / BYTES_PER_MEGABYTE} MB.`,
     deckNameEmpty: () => 'Ponle un nombre al mazo.',

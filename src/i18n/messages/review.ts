@@ -34,7 +34,7 @@ export const review = defineMessages(
     alreadyKnown: 'Ya me la sé',
     undoLast: 'Deshacer la última respuesta',
     ratings: {
-      1: 'Otra vez',
+      1: 'Repetir',
       2: 'Difícil',
       3: 'Bien',
       4: 'Fácil',

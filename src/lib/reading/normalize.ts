@@ -4,6 +4,9 @@ import { INVISIBLE_PATTERN } from '../text';
 /** Radicals and compatibility ideographs, which PDF extraction puts in place of ordinary hanzi. */
 const VARIANT_FORM = '[\\u2e80-\\u2fd5\\uf900-\\ufad9]|\\ud87e[\\udc00-\\ude1d]';
 const IRREGULAR_CHARACTERS = new RegExp(`(${INVISIBLE_PATTERN})|${VARIANT_FORM}`, 'g');
+/** A superset of their first code units, as one class, which is much faster to search for. */
+const POSSIBLY_IRREGULAR =
+  /[\u00ad\u200b-\u200f\u202a-\u2069\u2e80-\u2fd5\ud87e\udb40\uf900-\ufeff]/;
 
 export type RadicalEquivalents = Readonly<Record<string, string | undefined>>;
 
@@ -20,6 +23,7 @@ export interface NormalizedText {
 
 export function normalizeText(original: string, radicals: RadicalEquivalents): NormalizedText {
   const lengthChanges: LengthChange[] = [];
+  if (!POSSIBLY_IRREGULAR.test(original)) return { text: original, lengthChanges };
   let removedLength = 0;
   const text = original.replace(
     IRREGULAR_CHARACTERS,

@@ -1,10 +1,8 @@
 // Splits a text into tokens by forward maximum match and chooses each token's reading.
-import { concatArrays } from '../collections';
-import { createCharacterCardId } from '../ids';
 import type { Correction } from '../records';
-import { HAN_PATTERN } from '../text';
-import { classifyPlainToken, findCueResult, TEXT_BOUNDARY, type Cue, type Neighbor } from './cues';
+import { findCueResult, TEXT_BOUNDARY, type Cue, type Neighbor } from './cues';
 import type { NormalizedText } from './normalize';
+import { UnmatchedReader } from './unmatched';
 
 /** Equal tokens may share one object, so a token is never mutated. */
 export interface Token {
@@ -26,61 +24,28 @@ export interface Matcher {
   findLongestMatch(text: string, offset: number): Match | undefined;
 }
 
-const ALPHANUMERIC = '[0-9A-Za-zÀ-ÖØ-öø-ɏ]';
-const SURROGATE_PAIR = '[\\ud800-\\udbff][\\udc00-\\udfff]';
-/** A run of emoji stays one token, because splitting a sequence changes how it is drawn. */
-const EMOJI_RUN = '(?:[\\ud83c-\\ud83e][\\udc00-\\udfff]|[\\u2600-\\u27bf]){1,8}';
-/** The bounds keep a long URL or number wrappable. */
-const LATIN_WORD = `${ALPHANUMERIC}(?:[.'’]?${ALPHANUMERIC}|[\\u0300-\\u036f]){0,23}`;
-const FULL_WIDTH_WORD = '[０-９Ａ-Ｚａ-ｚ]{1,6}';
-const UNMATCHED_TOKEN = new RegExp(
-  `(${HAN_PATTERN})|${LATIN_WORD}|${FULL_WIDTH_WORD}|${EMOJI_RUN}|${SURROGATE_PAIR}|[^]`,
-  'y',
-);
-
 export function createWordToken(text: string, wordId: string): Token {
   return { text, wordId, cardId: wordId };
 }
 
-function readUnmatchedToken(text: string, offset: number, cache: Map<string, Match>): Match {
-  UNMATCHED_TOKEN.lastIndex = offset;
-  const groups = UNMATCHED_TOKEN.exec(text) as RegExpExecArray;
-  const tokenText = groups[0];
-  let match = cache.get(tokenText);
-  if (!match) {
-    const isHan = groups[1] !== undefined;
-    match = {
-      text: tokenText,
-      tokenClass: isHan ? '@other' : classifyPlainToken(tokenText),
-      token: isHan
-        ? { text: tokenText, cardId: createCharacterCardId(tokenText) }
-        : { text: tokenText },
-      cues: undefined,
-    };
-    cache.set(tokenText, match);
-  }
-  return match;
-}
+/** Collects tokens, and settles each one's reading once its next neighbour is known. */
+class TokenList {
+  readonly tokens: Token[] = [];
+  private last: Neighbor & Partial<Match> = TEXT_BOUNDARY;
+  private beforeLast: Neighbor = TEXT_BOUNDARY;
 
-function findMatches(text: string, matcher: Matcher): Match[] {
-  const matches: Match[] = [];
-  const unmatchedCache = new Map<string, Match>();
-  for (let offset = 0; offset < text.length;) {
-    const match =
-      matcher.findLongestMatch(text, offset) ?? readUnmatchedToken(text, offset, unmatchedCache);
-    matches.push(match);
-    offset += match.text.length;
+  appendMatch(match: Match): void {
+    this.chooseLastReading(match);
+    this.beforeLast = this.last;
+    this.last = match;
+    // On Hermes an indexed store takes half the time of push().
+    this.tokens[this.tokens.length] = match.token;
   }
-  return matches;
-}
 
-function chooseReadings(matches: Match[]): Token[] {
-  return matches.map((match, index) => {
-    if (!match.cues) return match.token;
-    const previous = index > 0 ? matches[index - 1] : TEXT_BOUNDARY;
-    const next = matches[index + 1] ?? TEXT_BOUNDARY;
-    return findCueResult(match.cues, previous, next) ?? match.token;
-  });
+  chooseLastReading(next: Neighbor): void {
+    const chosenToken = this.last.cues && findCueResult(this.last.cues, this.beforeLast, next);
+    if (chosenToken) this.tokens[this.tokens.length - 1] = chosenToken;
+  }
 }
 
 function restoreOriginalText(
@@ -110,19 +75,34 @@ function restoreOriginalText(
 /** A stretch of the text that is either one corrected token or free of corrections. */
 interface Section {
   original: string;
-  normalized: NormalizedText;
-  matches: Match[];
+  correctedWordId?: string;
 }
 
-function matchSection(original: string, matcher: Matcher, correctedWordId?: string): Section {
-  const normalized = matcher.normalizeText(original);
-  const { text } = normalized;
-  if (correctedWordId === undefined) {
-    return { original, normalized, matches: findMatches(text, matcher) };
+function splitIntoSections(text: string, corrections: readonly Correction[]): Section[] {
+  const sections: Section[] = [];
+  let offset = 0;
+  for (const { start, end, wordId } of corrections) {
+    if (offset < start) sections.push({ original: text.slice(offset, start) });
+    sections.push({ original: text.slice(start, end), correctedWordId: wordId });
+    offset = end;
   }
+  if (offset < text.length) sections.push({ original: text.slice(offset) });
+  return sections;
+}
+
+function appendMatches(list: TokenList, text: string, matcher: Matcher): void {
+  const unmatchedReader = new UnmatchedReader();
+  let offset = 0;
+  while (offset < text.length) {
+    const match = matcher.findLongestMatch(text, offset) ?? unmatchedReader.readToken(text, offset);
+    list.appendMatch(match);
+    offset += match.text.length;
+  }
+}
+
+function createCorrectedMatch(text: string, wordId: string, matcher: Matcher): Match {
   const tokenClass = matcher.findLongestMatch(text, 0)?.tokenClass ?? '@other';
-  const token = createWordToken(text, correctedWordId);
-  return { original, normalized, matches: [{ text, tokenClass, token, cues: undefined }] };
+  return { text, tokenClass, token: createWordToken(text, wordId), cues: undefined };
 }
 
 /**
@@ -134,24 +114,19 @@ export function segmentText(
   matcher: Matcher,
   corrections: readonly Correction[] = [],
 ): Token[] {
-  const sections: Section[] = [];
-  let offset = 0;
-  for (const { start, end, wordId } of corrections) {
-    if (offset < start) sections.push(matchSection(text.slice(offset, start), matcher));
-    sections.push(matchSection(text.slice(start, end), matcher, wordId));
-    offset = end;
-  }
-  if (offset < text.length) sections.push(matchSection(text.slice(offset), matcher));
+  const list = new TokenList();
+  const sections = splitIntoSections(text, corrections).map(({ original, correctedWordId }) => {
+    const normalized = matcher.normalizeText(original);
+    const startIndex = list.tokens.length;
+    if (correctedWordId === undefined) appendMatches(list, normalized.text, matcher);
+    else list.appendMatch(createCorrectedMatch(normalized.text, correctedWordId, matcher));
+    return { original, normalized, startIndex, endIndex: list.tokens.length };
+  });
+  list.chooseLastReading(TEXT_BOUNDARY);
 
-  // Cues look across section boundaries, so the readings are chosen over the whole text.
-  const tokens = chooseReadings(concatArrays(sections.map(section => section.matches)));
-  let tokenIndex = 0;
-  return concatArrays(
-    sections.map(({ original, normalized, matches }) => {
-      const sectionTokens = tokens.slice(tokenIndex, tokenIndex + matches.length);
-      tokenIndex += matches.length;
-      if (normalized.text === original) return sectionTokens;
-      return restoreOriginalText(sectionTokens, original, normalized);
-    }),
+  if (sections.every(({ original, normalized }) => normalized.text === original))
+    return list.tokens;
+  return sections.flatMap(({ original, normalized, startIndex, endIndex }) =>
+    restoreOriginalText(list.tokens.slice(startIndex, endIndex), original, normalized),
   );
 }

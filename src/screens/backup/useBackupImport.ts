@@ -1,6 +1,7 @@
 // The steps of an import: pick and check a file, preview it, and write it.
 import { useState } from 'react';
 
+import { showToast } from '../../components/ToastHost';
 import { describeError } from '../../i18n/describe';
 import { useMessages } from '../../i18n/useMessages';
 import type { Backup } from '../../lib/backup/readBackup';

@@ -17,6 +17,8 @@ const UNDERLINE_WIDTH = 1.5;
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-end', paddingLeft: TEXT_GUTTER - WORD_PADDING },
   word: { alignItems: 'center', paddingHorizontal: WORD_PADDING, borderRadius: 6 },
+  // Nearer to its own word than to the line above.
+  pinyin: { marginBottom: -4 },
   underline: { borderBottomWidth: UNDERLINE_WIDTH },
   plain: { marginBottom: UNDERLINE_WIDTH },
 });
@@ -62,7 +64,12 @@ const WordToken = memo(function WordToken({
       style={[styles.word, isSelected && { backgroundColor: palette.actionWash }]}
     >
       {pinyin !== undefined && (
-        <Pinyin pinyin={pinyin} size={metrics.pinyinSize} allowFontScaling={false} />
+        <Pinyin
+          pinyin={pinyin}
+          size={metrics.pinyinSize}
+          style={styles.pinyin}
+          allowFontScaling={false}
+        />
       )}
       <View
         style={[styles.underline, { borderColor: isUnknown ? palette.outline : 'transparent' }]}

@@ -14,6 +14,8 @@ import { countDueCards, type StudyQueue } from '../../../lib/scheduling/queue';
 import type { StackNavigation } from '../../../navigation/routes';
 import { useStartReview } from '../../shared/hooks/useStartReview';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function Headline({
   before,
   emphasis,
@@ -27,7 +29,7 @@ function Headline({
     <StyledText role="heading" variant="headline">
       {before}
       <StyledText variant="headline" color="action">
-        {emphasis}
+        {emphasis?.replace(/ /g, NO_BREAK_SPACE)}
       </StyledText>
       {after}
     </StyledText>
