@@ -141,14 +141,15 @@ describe('an import', () => {
   });
 });
 
-test('export, check and import of 20,000 logs each report rising progress up to 1', async () => {
+test('replace, export, check and merge of 20,000 logs report rising progress up to 1', async () => {
   const { dispatch, files } = openStore();
   const reviewLogs = Array.from({ length: 20_000 }, (_, index) => createLog({ id: `${index}` }));
-  const listeners = [jest.fn(), jest.fn(), jest.fn()];
+  const listeners = [jest.fn(), jest.fn(), jest.fn(), jest.fn()];
   await dispatch(importBackup(createSnapshot({ reviewLogs }), 'replace', listeners[0]));
   await dispatch(exportBackup(listeners[1]));
   files.fileToPick = Buffer.from(files.sharedTexts[0]);
   await dispatch(pickBackup(listeners[2]));
+  await dispatch(importBackup(createSnapshot(), 'merge', listeners[3]));
   for (const fractions of listeners.map(listener => listener.mock.calls.flat())) {
     expect(fractions.length).toBeGreaterThan(2);
     expect(fractions).toEqual([...fractions].sort((first, second) => first - second));

@@ -66,7 +66,7 @@ const ACTIONS: Record<string, Action> = {
   },
   undo: store => store.dispatch(review.undoLastAnswer()),
   compact: forceCompaction,
-  recordClock: store => store.dispatch(review.recordClockSetBack()),
+  recordClock: store => store.dispatch(review.recordStudyDay()),
   setKnown: (store, { wordId, flag }) => store.dispatch(setKnown([wordId], flag)),
   setStarred: (store, { wordId, flag }) => store.dispatch(setStarred(wordId, flag)),
   updateSettings: (store, { settings }) => store.dispatch(updateSettings(settings)),
@@ -135,7 +135,7 @@ test('a clock that was set back on 1,001 days in a row keeps its used allowance'
   const store = openPopulatedStore();
   for (let dayCount = 0; dayCount < 1001; dayCount++) {
     store.clock.time -= DAY_MS;
-    store.dispatch(review.recordClockSetBack());
+    store.dispatch(review.recordStudyDay());
   }
   const { snapshot } = await readText(await exportText(store));
   expect(snapshot.studyState.allowance).toEqual({

@@ -103,7 +103,7 @@ test.each([
   ['a commit', (store: TestStore) => store.dispatch(setStarred(TEA_ID, true))],
 ])('%s is refused while an import runs', async (_name, runOperation) => {
   const store = await openImportedStore();
-  const runningImport = importSnapshot(store, otherSnapshot, 'merge');
+  const runningImport = importSnapshot(store, otherSnapshot);
   await expect(async () => runOperation(store)).rejects.toThrow('replaceAll is in progress');
   await runningImport;
   const { store: relaunched } = await launchApp(store.database);

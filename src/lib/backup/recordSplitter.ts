@@ -40,8 +40,9 @@ export class RecordSplitter {
       if (character === '"' || character === undefined) break;
 
       if (character === '{' || character === '[') {
-        if (this.depth === 1)
+        if (this.depth === 1) {
           this.listName = character === '[' ? findLastKey(text, index) : undefined;
+        }
         if (this.depth === LIST_DEPTH && character === '{' && this.listName !== undefined) {
           this.outlineParts.push(text.slice(consumedLength, index).trim() + '{}');
           consumedLength = index;

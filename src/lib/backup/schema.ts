@@ -55,7 +55,11 @@ const id = z.string().min(1);
 /** Unlike z.int(), it has no maximum that adding 1 to an imported value could exceed. */
 const integer = z.number().refine(Number.isInteger);
 const count = integer.min(0);
-const timestamp = z.string().refine(text => z.regexes.date.test(text.replace(TIME_AND_OFFSET, '')));
+/** RFC 3339 allows a space for the T, but Date.parse is specified only with the T. */
+const timestamp = z
+  .string()
+  .overwrite(text => text.replace(' ', 'T'))
+  .refine(text => z.regexes.date.test(text.replace(TIME_AND_OFFSET, '')));
 
 const cardState = z
   .object({

@@ -4,11 +4,11 @@ import { readBackup, type Backup } from '../../lib/backup/readBackup';
 import { writeBackup, type BackupSource, type ExportedReading } from '../../lib/backup/writeBackup';
 import { InputError } from '../../lib/inputError';
 import { MAX_BACKUP_BYTES } from '../../lib/limits';
-import type { ProgressListener } from '../../lib/progress';
+import { Progress, type ProgressListener } from '../../lib/progress';
 import { countWords } from '../../lib/reading/comprehension';
 import { segmentText } from '../../lib/reading/segment';
 import { addUserWords } from '../../lib/reading/userWordMatcher';
-import { formatTimestamp, type Snapshot } from '../../lib/records';
+import { formatTimestamp, type ReviewLog, type Snapshot } from '../../lib/records';
 import { getUtcOffset, MINUTE_MS } from '../../lib/scheduling/studyDay';
 import { runAfterCommit } from '../../services/storage/afterCommit';
 import type { Repository } from '../../services/storage/repository';
@@ -19,6 +19,9 @@ import type { Command, RootState } from '../store';
 import { commitChanges } from './storage';
 
 export type ImportMode = 'replace' | 'merge';
+
+/** The fraction of an import's progress that reading the local log accounts for. */
+const READ_FRACTIONS: Record<ImportMode, number> = { replace: 0, merge: 0.25 };
 
 function getInMemoryRecords(data: UserData): Omit<Snapshot, 'reviewLogs' | 'readings'> {
   return {
@@ -40,13 +43,30 @@ function attachBody(
   return body === undefined ? [] : [{ ...reading, body }];
 }
 
-export function readSnapshot(repository: Repository): Snapshot {
+export function readSnapshot(
+  repository: Repository,
+  reviewLogs: ReviewLog[] = repository.listLogChunkReaders().flatMap(readChunk => readChunk()),
+): Snapshot {
   const data = repository.getUserData();
   return {
     ...getInMemoryRecords(data),
-    reviewLogs: repository.listLogChunkReaders().flatMap(readChunk => readChunk()),
+    reviewLogs,
     readings: [...data.readings.values()].flatMap(reading => attachBody(reading, repository)),
   };
+}
+
+async function readLogsWithProgress(
+  repository: Repository,
+  onProgress: ProgressListener,
+): Promise<ReviewLog[]> {
+  const readers = repository.listLogChunkReaders();
+  const progress = new Progress(readers.length, onProgress);
+  const chunks: ReviewLog[][] = [];
+  for (const readChunk of readers) {
+    chunks.push(readChunk());
+    await progress.advance();
+  }
+  return chunks.flat();
 }
 
 function createBackupSource(state: RootState, repository: Repository, now: number): BackupSource {
@@ -106,12 +126,18 @@ export function importBackup(
   onProgress: ProgressListener,
 ): Command<Promise<void>> {
   return async (dispatch, getState, { repository }) => {
-    const snapshot =
-      mode === 'merge' ? mergeSnapshots(readSnapshot(repository), incoming) : incoming;
+    const readFraction = READ_FRACTIONS[mode];
+    let snapshot = incoming;
+    if (mode === 'merge') {
+      const logs = await readLogsWithProgress(repository, fraction =>
+        onProgress(fraction * readFraction),
+      );
+      snapshot = mergeSnapshots(readSnapshot(repository, logs), incoming);
+    }
     const matcher = addUserWords(getState().content.dictionary, snapshot.userWords);
     const userData = await repository.replaceAll(snapshot, {
       countWords: reading => countWords(segmentText(reading.body, matcher, reading.corrections)),
-      onProgress,
+      onProgress: fraction => onProgress(readFraction + fraction * (1 - readFraction)),
     });
     dispatch(userDataChanged(userData));
   };
