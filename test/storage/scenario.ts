@@ -60,7 +60,7 @@ export function openPopulatedStore(database?: MemoryDatabase) {
   const readingId = dispatch(saveReading({ title: 'Tea', body: '我喜欢喝茶。\n李明喝水。' }));
   dispatch(correctReading(readingId, { start: 1, end: 2, wordId: '喜:xi3' }));
   dispatch(saveReadingProgress(readingId, 7, dispatch(loadWordCounts(readingId))));
-  dispatch(setKnown(['绿色:lv4se4'], true));
+  dispatch(setKnown(['绿色:lu:4se4'], true));
   gradeNextCard(store, 4);
   gradeNextCard(store, 1);
   forceCompaction(store);
