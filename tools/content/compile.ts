@@ -3,6 +3,7 @@ import type { Assets } from '../../src/data/assets';
 import { compileCatalog, compileConfusables } from './catalog';
 import { compileChengyu, compileGrammar } from './entries';
 import { ExampleCompiler } from './examples';
+import { createExtraWords } from './extraReadings';
 import { compileLexicon } from './lexicon';
 import { ProblemList } from './problems';
 import { resolveReadingCues } from './readingCues';
@@ -16,7 +17,9 @@ import { joinWords } from './words';
 /** Throws a ContentError that lists every invalid row. */
 export function compileContent(tables: Tables, sources: Sources): Omit<Assets, 'licenses'> {
   const problems = new ProblemList();
-  const wordList = new WordList(joinWords(tables.vocabulary, sources), sources);
+  const baseWordList = new WordList(joinWords(tables.vocabulary, sources), sources);
+  const extraWords = createExtraWords(tables['extra-readings'], baseWordList, problems);
+  const wordList = new WordList([...baseWordList.words, ...extraWords], sources);
   const exampleCompiler = new ExampleCompiler(wordList, problems);
 
   checkVocabulary(tables, wordList, problems);

@@ -35,6 +35,7 @@ function scoreReading(
   const fullEntries = entries.filter(entry => !isMinorEntry(entry));
   return [
     Number(defaultWords.has(word)),
+    Number(word.extraRow === undefined),
     Number(fullEntries.length > 0 || (isSimplified && word.row !== undefined)),
     Number(word.row !== undefined),
     getReadingShare(word, sources) ?? 0,

@@ -70,6 +70,7 @@ const ROW_SCHEMAS = {
     ...twoExamples,
   }),
   confusables: z.object({ characters: requiredList }),
+  'extra-readings': z.object({ hanzi: text, pinyin: text, en: glosses, es: glosses }),
   'reading-cues': z.object({ hanzi: text, pinyin: text, before: list, after: list }),
 };
 

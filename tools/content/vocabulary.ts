@@ -57,6 +57,7 @@ function getOwnFields(word: JoinedWord, chengyu: Chengyu | undefined): Partial<S
       audioKey: createWordAudioKey(word.pinyin),
     };
   }
+  if (word.extraRow) return { glossEs: word.extraRow.es };
   if (!chengyu) return {};
   return {
     pinyin: chengyu.pinyin,

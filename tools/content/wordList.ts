@@ -13,7 +13,7 @@ import { getReadingShare, hasCommonSense, type JoinedWord } from './words';
 /** A character's reading below this share of its occurrences does not make it ambiguous. */
 const MIN_READING_SHARE = 0.01;
 /** Syllabus readings that CC-CEDICT spells differently. */
-const EXTRA_READINGS: Record<string, string[] | undefined> = { 嗯: ['ng4'] };
+const SYLLABUS_READINGS: Record<string, string[] | undefined> = { 嗯: ['ng4'] };
 
 /** True if `syllable` is `reading` as written, in the neutral tone, or after the sandhi of 一 or 不. */
 function isSpokenForm(character: string, reading: string, syllable: string): boolean {
@@ -53,7 +53,8 @@ export class WordList {
 
   /** Returns the readings of `hanzi` that are in real use. More than one makes it ambiguous. */
   findUsualReadings(hanzi: string): string[] {
-    const words = this.findByHanzi(hanzi);
+    // Examples and decks write 都 会 as two words, so an extra reading makes no token ambiguous.
+    const words = this.findByHanzi(hanzi).filter(word => !word.extraRow);
     const usualWords = words.filter(
       word =>
         word.row ||
@@ -74,7 +75,7 @@ export class WordList {
       const readings = [
         ...this.findEntrySyllables(character).flat(),
         ...wordReadings.flatMap(reading => reading[index] ?? []),
-        ...(EXTRA_READINGS[character] ?? []),
+        ...(SYLLABUS_READINGS[character] ?? []),
       ];
       return readings.some(reading => isSpokenForm(character, reading, syllables[index]));
     });

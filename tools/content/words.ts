@@ -16,6 +16,8 @@ export interface JoinedWord {
   entries: CedictEntry[];
   /** Set on built-in words. */
   row?: Row<'vocabulary'>;
+  /** Set on readings that CC-CEDICT lacks. */
+  extraRow?: Row<'extra-readings'>;
 }
 
 /** True if the two readings differ at most in a neutral tone or in the tone of 一 or 不. */
