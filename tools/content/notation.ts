@@ -32,6 +32,8 @@ const ABBREVIATIONS: [RegExp, string][] = [
   [/\bsb\b/g, 'somebody'],
   [/\bsth\b/g, 'something'],
 ];
+/** Most senses have no abbreviation, and one test is faster than all the replacements. */
+const ANY_ABBREVIATION = new RegExp(ABBREVIATIONS.map(([pattern]) => pattern.source).join('|'));
 
 /** Brackets hold numbered pinyin or another romanization. Empty ones are part of the meaning. */
 function removeReferences(sense: string): string {
@@ -45,8 +47,10 @@ function removeReferences(sense: string): string {
 }
 
 export function removeNotation(sense: string): string {
+  const text = /[[|]/.test(sense) ? removeReferences(sense) : sense;
+  if (!ANY_ABBREVIATION.test(text)) return text;
   return ABBREVIATIONS.reduce(
     (result, [abbreviation, expansion]) => result.replace(abbreviation, expansion),
-    /[[|]/.test(sense) ? removeReferences(sense) : sense,
+    text,
   );
 }

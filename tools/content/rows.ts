@@ -45,7 +45,8 @@ function validateRow(
   }
   const fields = columns.map((column, columnIndex) => [column, cells[columnIndex] ?? '']);
   const result = schema.safeParse(Object.fromEntries(fields));
-  if (result.success) return [{ ...result.data, location }];
+  // With the spread first, V8 gives each row its own hidden class, and every field read is slow.
+  if (result.success) return [{ location, ...result.data }];
   for (const issue of result.error.issues) {
     problems.add({ location }, `column ${String(issue.path[0])}: ${issue.message}`);
   }
