@@ -110,7 +110,7 @@ function printAccuracy(title: string, sentences: Prediction[][]): void {
 }
 
 function measureReadings(filePath: string | undefined): void {
-  if (!filePath) throw new UsageError('Usage: tsx tools/measureReadings.ts FILE');
+  if (!filePath) throw new UsageError('Usage: npm run measure:readings -- FILE');
   if (!existsSync(filePath)) throw new UsageError(`No such file: ${filePath}`);
   const lines = readFileSync(filePath, 'utf8').trimEnd().split(/\r?\n/);
   printAccuracy(filePath, lines.map(predictLine));

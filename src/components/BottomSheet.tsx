@@ -8,7 +8,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -67,6 +67,8 @@ export function BottomSheet({
   const palette = usePalette();
   const { common } = useMessages();
   const isModal = panelHeight === undefined;
+  // onModalHide does not wait for UIKit, which refuses to present anything before onDismiss.
+  const waitsForDismissal = isModal && Platform.OS === 'ios';
 
   const closeSheet = useCallback<CloseSheet>(afterClose => {
     afterCloseRef.current ??= afterClose;
@@ -107,7 +109,9 @@ export function BottomSheet({
       backdropTransitionOutTiming={isMotionReduced ? INSTANT_MS : SHEET_MOTION.exitDurationMs}
       statusBarTranslucent
       onBackButtonPress={dismissSheet}
-      onModalHide={handleHidden}
+      {...(waitsForDismissal ? { onDismiss: handleHidden } : { onModalHide: handleHidden })}
+      useNativeDriver
+      useNativeDriverForBackdrop
       style={styles.modal}
     >
       {isModal ? (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorRole } from '../theme/palette';
-import { FONTS } from '../theme/typography';
+import { FONTS, getMaxFontScale } from '../theme/typography';
 import { usePalette } from '../theme/usePalette';
 
 /** Noto Sans SC's ascent plus descent. Android clips the glyphs at a smaller line height. */
@@ -23,5 +23,12 @@ export function Hanzi({ size = 22, color = 'ink', style, ...props }: HanziProps)
     color: palette[color],
     includeFontPadding: false,
   };
-  return <Text accessibilityLanguage="zh-CN" {...props} style={[textStyle, style]} />;
+  return (
+    <Text
+      accessibilityLanguage="zh-CN"
+      maxFontSizeMultiplier={getMaxFontScale(size)}
+      {...props}
+      style={[textStyle, style]}
+    />
+  );
 }

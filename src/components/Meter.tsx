@@ -13,6 +13,7 @@ export function Meter({ fraction, label }: MeterProps): ReactElement {
   return (
     <View
       role="progressbar"
+      accessible
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}

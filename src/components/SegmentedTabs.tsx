@@ -1,8 +1,11 @@
 // Text segments with an underline below the selected one.
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Platform, Pressable, ScrollView, View } from 'react-native';
 
 import { StyledText } from './StyledText';
+
+/** iOS has no trait for the tab role, so VoiceOver would not call it actionable. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface SegmentedTabsProps<Key extends string> {
   labels: Record<Key, string>;
@@ -20,13 +23,14 @@ export function SegmentedTabs<Key extends string>({
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow"
       >
         <View role="tablist" className="grow flex-row px-2">
           {(Object.keys(labels) as Key[]).map(key => (
             <Pressable
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={key === selectedKey}
               onPress={() => onSelect(key)}
               className={`min-h-11 grow items-center justify-center border-b-2 px-1 active:bg-sunken ${key === selectedKey ? 'border-ink' : 'border-page'}`}

@@ -40,9 +40,9 @@ export function SheetSurface({
     },
     onDeactivate: event => {
       'worklet';
-      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY)
+      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) {
         scheduleOnRN(onDismiss);
-      else dragOffset.set(withSpring(0));
+      } else dragOffset.set(withSpring(0));
     },
   });
   const boxShadow = `0 -4px 28px ${palette.backdrop}${SHADOW_ALPHA_HEX}`;

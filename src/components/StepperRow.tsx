@@ -1,6 +1,6 @@
 // A row that changes a number in steps.
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 
 import { useMessages } from '../i18n/useMessages';
 import { IconButton } from './IconButton';
@@ -30,8 +30,15 @@ export function StepperRow({
   onEdit,
 }: StepperRowProps): ReactElement {
   const { common } = useMessages();
+
+  function changeBy(difference: number): void {
+    const nextValue = Math.min(range.max, Math.max(range.min, value + difference));
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
+  }
+
   const valueText = (
-    <StyledText variant="strong" aria-live="polite" className="min-w-11 text-center">
+    <StyledText variant="strong" className="min-w-11 text-center">
       {formatValue(value)}
     </StyledText>
   );
@@ -41,7 +48,7 @@ export function StepperRow({
         icon="minus"
         label={common.decrease(title)}
         isDisabled={value <= range.min}
-        onPress={() => onChange(Math.max(range.min, value - step))}
+        onPress={() => changeBy(-step)}
       />
       {onEdit ? (
         <Pressable
@@ -59,7 +66,7 @@ export function StepperRow({
         icon="plus"
         label={common.increase(title)}
         isDisabled={value >= range.max}
-        onPress={() => onChange(Math.min(range.max, value + step))}
+        onPress={() => changeBy(step)}
       />
     </View>
   );

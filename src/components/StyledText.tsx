@@ -4,7 +4,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { HAN_PATTERN } from '../lib/text';
 import type { ColorRole } from '../theme/palette';
-import { FONTS, TEXT_STYLES, type TextVariant } from '../theme/typography';
+import { FONTS, getMaxFontScale, TEXT_STYLES, type TextVariant } from '../theme/typography';
 import { usePalette } from '../theme/usePalette';
 
 const CHINESE_RUN = new RegExp(`((?:${HAN_PATTERN}|[\\u3001-\\u303f\\uff01-\\uff5e])+)`);
@@ -39,7 +39,11 @@ export function StyledText({
 }: StyledTextProps): ReactElement {
   const palette = usePalette();
   return (
-    <Text {...props} style={[TEXT_STYLES[variant], { color: palette[color] }, style]}>
+    <Text
+      maxFontSizeMultiplier={getMaxFontScale(TEXT_STYLES[variant].fontSize)}
+      {...props}
+      style={[TEXT_STYLES[variant], { color: palette[color] }, style]}
+    >
       {Children.map(children, applyChineseFont)}
     </Text>
   );

@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { FONTS } from '../theme/typography';
 import { usePalette } from '../theme/usePalette';
+import { AnnouncedText } from './AnnouncedText';
 import { StyledText } from './StyledText';
 
 /** An input cannot mix fonts, and the Chinese font also has Latin letters. */
@@ -51,11 +52,7 @@ export function TextField({
         className={`rounded-lg border px-3 py-2 text-ink ${border} ${multiline ? 'h-24 grow' : 'min-h-12'}`}
         style={INPUT_TEXT_STYLE}
       />
-      {error !== undefined && (
-        <StyledText role="alert" color="alert">
-          {error}
-        </StyledText>
-      )}
+      {error !== undefined && <AnnouncedText color="alert">{error}</AnnouncedText>}
     </View>
   );
 }

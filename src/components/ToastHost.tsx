@@ -1,5 +1,5 @@
-// Shows short messages. The most recently mounted host receives them, so each sheet has its own.
-import type { ReactElement } from 'react';
+// Shows short messages. A root toast cannot cover a modal, so each sheet has a host of its own.
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -18,13 +18,40 @@ const TOAST_CONFIG: ToastConfig = {
     ),
 };
 
+/** One setter per mounted host, oldest first. */
+const hostActivators: ((isActive: boolean) => void)[] = [];
+
+/** The library sends a toast to whichever <Toast> rendered last, so only the newest host has one. */
+function activateNewestHost(): void {
+  hostActivators.forEach((setIsActive, index) => setIsActive(index === hostActivators.length - 1));
+}
+
 export function showToast(message: string): void {
   Toast.show({ type: 'message', text1: message });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function ToastHost(): ReactElement {
+export function ToastHost(): ReactElement | null {
+  const insets = useSafeAreaInsets();
+  const [isActive, setIsActive] = useState(false);
+  useLayoutEffect(() => {
+    hostActivators.push(setIsActive);
+    activateNewestHost();
+    return () => {
+      hostActivators.splice(hostActivators.indexOf(setIsActive), 1);
+      activateNewestHost();
+    };
+  }, []);
+
+  if (!isActive) return null;
+  // The clipping keeps a toast from sliding over the top bar, where it would swallow a tap.
   return (
-    <Toast config={TOAST_CONFIG} type="message" topOffset={useSafeAreaInsets().top + TOP_OFFSET} />
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-0 overflow-hidden"
+      style={{ top: insets.top + TOP_OFFSET }}
+    >
+      <Toast config={TOAST_CONFIG} type="message" topOffset={0} />
+    </View>
   );
 }

@@ -52,8 +52,9 @@ const reduceReview: Reducer<ReviewSession | null> = (state = null, action: Unkno
   reviewChanged.match(action) ? action.payload : state;
 
 const reduceDamages: Reducer<Damage[]> = (state = [], action: UnknownAction) => {
-  if (damageFound.match(action) && !state.includes(action.payload))
+  if (damageFound.match(action) && !state.includes(action.payload)) {
     return [...state, action.payload];
+  }
   return damageAcknowledged.match(action) ? [] : state;
 };
 

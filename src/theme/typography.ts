@@ -19,8 +19,14 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-/** The largest system font scale for text in a slot of fixed size, such as a tab label. */
-export const COMPACT_MAX_FONT_SCALE = 1.3;
+/** The largest system font scale for text that is already large, or is in a slot of fixed size. */
+export const COMPACT_MAX_FONT_SCALE = 1.25;
+const LARGE_FONT_SIZE = 26;
+
+/** Returns undefined, which means no limit, for ordinary text. */
+export function getMaxFontScale(fontSize: number): number | undefined {
+  return fontSize >= LARGE_FONT_SIZE ? COMPACT_MAX_FONT_SCALE : undefined;
+}
 
 /** Returns the font size at which `hanzi` fits one line of a small phone, up to `maxSize`. */
 export function fitHanziSize(hanzi: string, maxSize: number, availableWidth = 280): number {

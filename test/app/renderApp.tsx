@@ -5,9 +5,9 @@ import { App } from '../../App';
 import { loadFixtureAsset } from '../support/fixtureContent';
 import { createTestServices } from '../support/services';
 
-/** Runs pending promises, timers and animations. */
+/** Runs pending promises, timers and animations. React renders only between the rounds. */
 export async function flushEffects() {
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(350));
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {

@@ -44,8 +44,9 @@ for (const [name, runTour] of Object.entries({ welcome: tourWelcome, ...TAB_TOUR
     }
 
     await page.goto('/');
-    if (runTour !== tourWelcome)
+    if (runTour !== tourWelcome) {
       await tourWelcome({ page, messages: MESSAGES.en, visit: async () => {} });
+    }
     await runTour({ page, messages: MESSAGES.en, visit });
     expect(findings).toEqual([]);
   });

@@ -73,8 +73,9 @@ function assignBases([root, ...descendants]: TreeNode[]): number {
     const hasSameSize = node.children.size === previous.children.size;
     let base = Math.max(ROOT_BASE, hasSameSize ? previous.base - SEARCH_LOOKBACK : ROOT_BASE);
     while (!isBaseFree(base, codes)) base++;
-    if (base + 0xffff >= MAX_SLOT_COUNT)
+    if (base + 0xffff >= MAX_SLOT_COUNT) {
       throw new Error(`The trie exceeds ${MAX_SLOT_COUNT} slots`);
+    }
     usedBases[base] = 1;
     for (const code of codes) usedSlots[base + code] = 1;
     node.base = base;

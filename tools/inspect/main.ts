@@ -36,8 +36,9 @@ async function runVerb(verb: string | undefined, argument: string): Promise<stri
   const services = createTestServices(createGeneratedAssetLoader());
   services.clock.time = Date.now();
   const store = createAppStore(services);
-  if (verb === 'text' || verb === 'list' || verb === 'backup')
+  if (verb === 'text' || verb === 'list' || verb === 'backup') {
     services.files.fileToPick = readArgumentFile(argument);
+  }
 
   switch (verb) {
     case 'text':

@@ -18,6 +18,7 @@ export const today = defineMessages(
     reviewBatch: (count: number) => `Review just the ${count} most urgent`,
     forecast: 'Due in the next 7 days',
     startedDecks: 'Your decks',
+    deckOrderHint: 'New cards come from the top deck first. Open another to study it now.',
     recentReadings: 'Recent readings',
     firstReading: 'Read your first text',
     firstReadingHint: 'Paste any Chinese and tap its words.',
@@ -37,6 +38,8 @@ export const today = defineMessages(
     reviewBatch: count => `Repasar solo las ${count} más urgentes`,
     forecast: 'Repasos de los próximos 7 días',
     startedDecks: 'Tus mazos',
+    deckOrderHint:
+      'Las tarjetas nuevas salen primero del mazo de arriba. Abre otro para estudiarlo ya.',
     recentReadings: 'Lecturas recientes',
     firstReading: 'Lee tu primer texto',
     firstReadingHint: 'Pega un texto en chino y toca sus palabras.',

@@ -124,8 +124,9 @@ export function segmentText(
   });
   list.chooseLastReading(TEXT_BOUNDARY);
 
-  if (sections.every(({ original, normalized }) => normalized.text === original))
+  if (sections.every(({ original, normalized }) => normalized.text === original)) {
     return list.tokens;
+  }
   return sections.flatMap(({ original, normalized, startIndex, endIndex }) =>
     restoreOriginalText(list.tokens.slice(startIndex, endIndex), original, normalized),
   );

@@ -16,11 +16,14 @@ function ExportJob(): ReactElement {
   const [fraction, setFraction] = useState(0);
 
   useEffect(() => {
-    dispatch(exportBackup(setFraction)).then(
-      () => closeSheet(),
-      (error: unknown) =>
-        closeSheet(() => showToast(describeError(error, messages, messages.backup.exportFailed))),
-    );
+    // On iOS, a share sheet above this modal would receive the modal's dismissal, so it closes first.
+    let closing: Promise<void> | undefined;
+    const waitUntilClosed = (): Promise<void> =>
+      (closing ??= new Promise(resolve => closeSheet(resolve)));
+    dispatch(exportBackup(setFraction, waitUntilClosed)).catch(async (error: unknown) => {
+      await waitUntilClosed();
+      showToast(describeError(error, messages, messages.backup.exportFailed));
+    });
   }, [dispatch, closeSheet, messages]);
 
   return <JobProgress title={messages.backup.exporting} fraction={fraction} />;

@@ -56,8 +56,9 @@ export function useBackupImport(): BackupImport {
       dispatch(importBackup(backup.snapshot, mode, showProgress)).then(
         () => {
           onImported();
-          if (mode === 'replace' && backup.snapshot.settings.reminderOn)
+          if (mode === 'replace' && backup.snapshot.settings.reminderOn) {
             requestReminderPermission();
+          }
         },
         (error: unknown) => showRefusal(error, messages.common.saveFailed),
       );

@@ -63,8 +63,9 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>): Reac
 
   function appendText(text: string): void {
     const addition = cleanBody(text);
-    if (validateBody(addition))
+    if (validateBody(addition)) {
       setBody(current => (current.trim() ? `${current}\n${addition}` : addition));
+    }
   }
 
   function saveDraft(): void {

@@ -49,6 +49,12 @@ export function TodayTab(): ReactElement {
         <StartedDeckRow key={deck.id} deck={deck} />
       ))}
 
+      {startedDecks.length > 1 && (
+        <StyledText variant="footnote" color="inkFaint" className="px-4 pt-2">
+          {today.deckOrderHint}
+        </StyledText>
+      )}
+
       {queue.forecast.some(count => count > 0) && (
         <>
           <GroupLabel>{today.forecast}</GroupLabel>

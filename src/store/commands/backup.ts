@@ -84,7 +84,10 @@ function createBackupSource(state: RootState, repository: Repository, now: numbe
 }
 
 /** Resolves to false if the learner cancels the share sheet. */
-export function exportBackup(onProgress: ProgressListener): Command<Promise<boolean>> {
+export function exportBackup(
+  onProgress: ProgressListener,
+  beforeShare?: () => Promise<void>,
+): Command<Promise<boolean>> {
   return async (dispatch, getState, { repository, files, clock }) => {
     const now = clock.getTime();
     const localDate = formatTimestamp(now + getUtcOffset(now) * MINUTE_MS).slice(0, 10);
@@ -100,6 +103,7 @@ export function exportBackup(onProgress: ProgressListener): Command<Promise<bool
       await files.clearCache();
       throw error;
     }
+    await beforeShare?.();
     if ((await file.share()) === 'cancelled') return false;
     const device = { ...getState().userData.device, lastExportAt: formatTimestamp(now) };
     runAfterCommit('date of the export', () => dispatch(commitChanges({ device })));

@@ -48,8 +48,9 @@ export function selectDeck(state: RootState, deckId: string): Deck | undefined {
 
 /** In deck order. The array keeps its identity until a user deck's cards change. */
 export function selectDeckWordIds(state: RootState, deckId: string): readonly string[] {
-  if (selectDeck(state, deckId)?.kind === 'builtin')
+  if (selectDeck(state, deckId)?.kind === 'builtin') {
     return state.content.catalog.getDeckWordIds(deckId);
+  }
   return selectWordIdsByUserDeck(state).get(deckId) ?? NO_WORD_IDS;
 }
 

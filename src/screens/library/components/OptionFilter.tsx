@@ -1,5 +1,6 @@
 // A filter chip that opens its options in a sheet. The value undefined means "all".
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { FilterChip } from '../../../components/Chip';
 import { OptionSheet } from '../../../components/OptionSheet';
@@ -26,6 +27,12 @@ export function OptionFilter<Value>({
 }: OptionFilterProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find(option => option.value === value);
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <>
       <FilterChip
@@ -33,7 +40,7 @@ export function OptionFilter<Value>({
         icon="expand"
         label={selectedOption?.title ?? title}
         isSelected={selectedOption !== undefined}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       {isOpen && (
         <OptionSheet<Value | undefined>

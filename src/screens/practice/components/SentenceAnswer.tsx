@@ -29,9 +29,12 @@ export function PlacedTiles({ tiles, onRemove }: PlacedTilesProps): ReactElement
         </StyledText>
       )}
       {tiles.map((text, index) => (
-        <Tile key={index} label={practice.takeBack(text)} onPress={() => onRemove(index)}>
-          <Hanzi>{text}</Hanzi>
-        </Tile>
+        // Without the wrapper, Yoga stretches a tile to the box's minimum height.
+        <View key={index}>
+          <Tile label={practice.takeBack(text)} onPress={() => onRemove(index)}>
+            <Hanzi>{text}</Hanzi>
+          </Tile>
+        </View>
       ))}
     </View>
   );

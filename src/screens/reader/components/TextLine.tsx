@@ -13,10 +13,19 @@ import type { Palette } from '../../../theme/palette';
 import { TEXT_GUTTER, WORD_PADDING, type TextMetrics } from '../textMetrics';
 
 const UNDERLINE_WIDTH = 1.5;
+/** A longer Latin token can be wider than the line at a large text size. */
+const MAX_UNSCALED_LENGTH = 8;
+const SHRINK_TO_FIT = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-end', paddingLeft: TEXT_GUTTER - WORD_PADDING },
-  word: { alignItems: 'center', paddingHorizontal: WORD_PADDING, borderRadius: 6 },
+  word: {
+    alignSelf: 'stretch',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingHorizontal: WORD_PADDING,
+    borderRadius: 6,
+  },
   // Nearer to its own word than to the line above.
   pinyin: { marginBottom: -4 },
   underline: { borderBottomWidth: UNDERLINE_WIDTH },
@@ -105,7 +114,12 @@ export const TextLine = memo(function TextLine({
   for (const { text, cardId } of context.tokens.slice(line.startIndex, line.endIndex)) {
     elements.push(
       cardId === undefined ? (
-        <Text key={textOffset} allowFontScaling={false} style={[context.textStyle, styles.plain]}>
+        <Text
+          key={textOffset}
+          allowFontScaling={false}
+          {...(text.length > MAX_UNSCALED_LENGTH && SHRINK_TO_FIT)}
+          style={[context.textStyle, styles.plain]}
+        >
           {text}
         </Text>
       ) : (

@@ -13,7 +13,12 @@ import { selectCard, selectSettings } from '../../../store/selectors/words';
 import { COMPACT_MAX_FONT_SCALE } from '../../../theme/typography';
 import { describeInterval } from '../describeInterval';
 
-const LABEL_PROPS = { maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE, className: 'text-center' };
+const LABEL_PROPS = {
+  maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  className: 'text-center',
+};
 
 interface GradeButtonsProps {
   wordId: string;

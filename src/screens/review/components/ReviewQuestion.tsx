@@ -15,7 +15,7 @@ import { countRemainingCards } from '../../../lib/scheduling/cursor';
 import { gradeCurrentCard, markCurrentCardKnown } from '../../../store/commands/review';
 import { useAppSelector } from '../../../store/hooks';
 import type { ReviewSession } from '../../../store/slices';
-import { COMPACT_MAX_FONT_SCALE, fitHanziSize } from '../../../theme/typography';
+import { fitHanziSize } from '../../../theme/typography';
 import { useCurrentTime } from '../../shared/hooks/useCurrentTime';
 import { usePlayClip } from '../../shared/hooks/usePlayClip';
 import { useRunCommand } from '../../shared/hooks/useRunCommand';
@@ -69,7 +69,7 @@ export function ReviewQuestion({ session, word, undoButton }: ReviewQuestionProp
     <Hanzi
       testID="review-prompt"
       size={fitHanziSize(word.hanzi, 64)}
-      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+
       className="text-center"
     >
       {word.hanzi}

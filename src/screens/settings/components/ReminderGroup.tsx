@@ -2,7 +2,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { GroupLabel, Row } from '../../../components/Row';
-import { StyledText } from '../../../components/StyledText';
+import { AnnouncedText } from '../../../components/AnnouncedText';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { showToast } from '../../../components/ToastHost';
 import { describeError } from '../../../i18n/describe';
@@ -49,9 +49,9 @@ export function ReminderGroup(): ReactElement {
         }
       />
       {isDenied && (
-        <StyledText role="alert" color="alert" className="bg-alertWash px-4 py-3">
+        <AnnouncedText color="alert" className="bg-alertWash px-4 py-3">
           {text.permissionDenied}
-        </StyledText>
+        </AnnouncedText>
       )}
       <Row
         title={text.reminderTime}

@@ -1,6 +1,7 @@
 // Asks before the learner leaves a screen that has unsaved input.
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import { useMessages } from '../../../i18n/useMessages';
@@ -14,6 +15,8 @@ export function DiscardGuard({ isDirty }: { isDirty: boolean }): ReactElement | 
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
   usePreventRemove(isDirty, ({ data: { action } }) => {
+    // A sheet does not notice a keyboard that was open before it.
+    Keyboard.dismiss();
     if (BACK_ACTION_TYPES.includes(action.type)) setBlockedAction(action);
     else navigation.dispatch(action);
   });

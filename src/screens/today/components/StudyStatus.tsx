@@ -143,7 +143,8 @@ export function StudyStatus({ queue, now, hasDecks }: StudyStatusProps): ReactEl
   const newCount = queue.newIds.length;
   let status = <NoDecks />;
   if (dueCount + newCount > 0) status = <CardsToStudy dueCount={dueCount} newCount={newCount} />;
-  else if (hasDecks || queue.nextDueTime !== undefined)
+  else if (hasDecks || queue.nextDueTime !== undefined) {
     status = <AllDone queue={queue} now={now} />;
+  }
   return <View className="gap-3 px-4 pb-3">{status}</View>;
 }
