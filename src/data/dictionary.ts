@@ -16,11 +16,21 @@ import { readString, unpackIntegers } from './packed';
 import { searchWords, type MatchKind } from './search/search';
 import { findLongestNode, findValue, getKeyLength, getNodeValue, NO_NODE } from './trie';
 
+/** A power of two. */
+const MATCH_CACHE_SIZE = 1 << 15;
+
+interface CachedMatch extends Match {
+  node: number;
+}
+
 export class Dictionary implements Matcher {
   private readonly loadAsset: AssetLoader;
   private readonly lexicon: LexiconAsset;
   private readonly wordsByIndex = new Map<number, Word>();
-  private readonly matchesByNode = new Map<number, Match>();
+  /** Direct-mapped by trie node. It is bounded, and on Hermes much faster to fill than a Map. */
+  private readonly cachedMatches = new Array<CachedMatch | undefined>(MATCH_CACHE_SIZE).fill(
+    undefined,
+  );
 
   constructor(loadAsset: AssetLoader) {
     this.loadAsset = loadAsset;
@@ -80,11 +90,12 @@ export class Dictionary implements Matcher {
     const { trie } = this.lexicon;
     const node = findLongestNode(trie, text, offset);
     if (node === NO_NODE) return undefined;
-    let match = this.matchesByNode.get(node);
-    if (!match) {
+    const slot = node & (MATCH_CACHE_SIZE - 1);
+    let match = this.cachedMatches[slot];
+    if (match === undefined || match.node !== node) {
       const spelling = text.slice(offset, offset + getKeyLength(trie, text, offset, node));
-      match = this.createMatch(spelling, getNodeValue(trie, node) as number);
-      this.matchesByNode.set(node, match);
+      match = this.createMatch(spelling, node);
+      this.cachedMatches[slot] = match;
     }
     return match;
   }
@@ -96,10 +107,12 @@ export class Dictionary implements Matcher {
       : unpackIntegers(readString(groups, trieValue - wordCount));
   }
 
-  private createMatch(spelling: string, trieValue: number): Match {
+  private createMatch(spelling: string, node: number): CachedMatch {
+    const trieValue = getNodeValue(this.lexicon.trie, node) as number;
     const hasOneReading = trieValue < this.lexicon.wordCount;
     const wordIndex = hasOneReading ? trieValue : this.getWordIndexes(trieValue)[0];
     return {
+      node,
       text: spelling,
       tokenClass: TOKEN_CLASSES[this.lexicon.tokenClasses.charCodeAt(wordIndex)],
       token: createWordToken(spelling, this.getWordIdAt(wordIndex)),

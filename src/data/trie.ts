@@ -26,7 +26,8 @@ export function findLongestNode({ labels, links }: Trie, text: string, offset: n
     const code = text.charCodeAt(index);
     const node = base + code;
     if (labels.charCodeAt(node) !== code || code === 0) return longestNode;
-    const link = readInteger(links, node);
+    // readInteger, inlined because Hermes does not inline calls.
+    const link = (links.charCodeAt(node * 2) << 15) | links.charCodeAt(node * 2 + 1);
     if (link & MATCHABLE_FLAG) longestNode = node;
     if (link & LEAF_FLAG) return longestNode;
     base = link >> FLAG_BITS;

@@ -8,13 +8,7 @@ import {
   type TypedPinyin,
 } from '../../lib/pinyin/typed';
 import { listHanCharacters } from '../../lib/text';
-import {
-  containsPosting,
-  findPostings,
-  findPrefixMatches,
-  iterateIntersection,
-  type TermIndex,
-} from './termIndex';
+import { findPrefixMatches, iterateIntersection, type TermIndex } from './termIndex';
 import { normalizePhrase, normalizeReading, splitGlossWords, TERM_KINDS } from './terms';
 
 export interface SearchSource {
@@ -78,11 +72,10 @@ function searchPinyin(source: SearchSource, query: string, match: PinyinMatch): 
 function searchGlossPrefix({ index }: SearchSource, glossWords: readonly string[]): number[] {
   if (glossWords.join(' ').length < MIN_GLOSS_PREFIX_LENGTH) return [];
   const terms = glossWords.map(glossWord => TERM_KINDS.glossWord + glossWord);
-  const leadingPostings = terms.slice(0, -1).map(term => findPostings(index, term));
-  if (leadingPostings.includes('')) return [];
-  return findPrefixMatches(index, terms[terms.length - 1]).filter(wordIndex =>
-    leadingPostings.every(postings => containsPosting(postings, wordIndex)),
-  );
+  const leadingTerms = terms.slice(0, -1);
+  const candidates =
+    leadingTerms.length > 0 ? new Set(iterateIntersection(index, leadingTerms)) : undefined;
+  return findPrefixMatches(index, terms[terms.length - 1], candidates);
 }
 
 function* searchExact(source: SearchSource, query: string): Generator<number> {

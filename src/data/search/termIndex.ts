@@ -6,7 +6,6 @@ import {
   packStrings,
   readInteger,
   readString,
-  unpackIntegers,
   type PackedIntegers,
   type PackedStrings,
 } from '../packed';
@@ -50,17 +49,27 @@ function readPostingRange(index: TermIndex, firstTerm: string, endTerm: string):
   );
 }
 
-export function findPostings(index: TermIndex, term: string): PackedIntegers {
+function findPostings(index: TermIndex, term: string): PackedIntegers {
   return readPostingRange(index, term, term + '\u0000');
 }
 
 /** Returns the words of every term that starts with `prefix`, in ascending order, with repeats. */
-export function findPrefixMatches(index: TermIndex, prefix: string): number[] {
-  const wordIndexes = unpackIntegers(readPostingRange(index, prefix, prefix + '\uffff'));
+export function findPrefixMatches(
+  index: TermIndex,
+  prefix: string,
+  candidates?: ReadonlySet<number>,
+): number[] {
+  if (candidates?.size === 0) return [];
+  const postings = readPostingRange(index, prefix, prefix + '\uffff');
+  const wordIndexes: number[] = [];
+  for (let position = 0; position * 2 < postings.length; position++) {
+    const wordIndex = readInteger(postings, position);
+    if (!candidates || candidates.has(wordIndex)) wordIndexes.push(wordIndex);
+  }
   return wordIndexes.sort((first, second) => first - second);
 }
 
-export function containsPosting(postings: PackedIntegers, wordIndex: number): boolean {
+function containsPosting(postings: PackedIntegers, wordIndex: number): boolean {
   const length = postings.length / 2;
   const position = countLeadingMatches(
     length,

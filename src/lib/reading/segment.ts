@@ -28,24 +28,40 @@ export function createWordToken(text: string, wordId: string): Token {
   return { text, wordId, cardId: wordId };
 }
 
-/** Collects tokens, and settles each one's reading once its next neighbour is known. */
-class TokenList {
-  readonly tokens: Token[] = [];
-  private last: Neighbor & Partial<Match> = TEXT_BOUNDARY;
-  private beforeLast: Neighbor = TEXT_BOUNDARY;
+/** The tokens so far, and the two matches that the next token's context needs. */
+interface Output {
+  tokens: Token[];
+  last: Match;
+  beforeLast: Match;
+}
 
-  appendMatch(match: Match): void {
-    this.chooseLastReading(match);
-    this.beforeLast = this.last;
-    this.last = match;
-    // On Hermes an indexed store takes half the time of push().
-    this.tokens[this.tokens.length] = match.token;
-  }
+const BOUNDARY_MATCH: Match = { ...TEXT_BOUNDARY, token: { text: '' }, cues: undefined };
 
-  chooseLastReading(next: Neighbor): void {
-    const chosenToken = this.last.cues && findCueResult(this.last.cues, this.beforeLast, next);
-    if (chosenToken) this.tokens[this.tokens.length - 1] = chosenToken;
+/** Replaces the last token if its cues choose another reading between `previous` and `next`. */
+function applyCues(tokens: Token[], previous: Match, { cues }: Match, next: Match): void {
+  const chosenToken = cues && findCueResult(cues, previous, next);
+  if (chosenToken) tokens[tokens.length - 1] = chosenToken;
+}
+
+/** The hot loop. On Hermes, locals and indexed stores are much cheaper than fields and push(). */
+function appendTokens(
+  output: Output,
+  text: string,
+  matcher: Pick<Matcher, 'findLongestMatch'>,
+): void {
+  const unmatchedReader = new UnmatchedReader();
+  const { tokens } = output;
+  let { last, beforeLast } = output;
+  let tokenCount = tokens.length;
+  for (let offset = 0; offset < text.length; offset += last.text.length) {
+    const match = matcher.findLongestMatch(text, offset) ?? unmatchedReader.readToken(text, offset);
+    if (last.cues) applyCues(tokens, beforeLast, last, match);
+    tokens[tokenCount++] = match.token;
+    beforeLast = last;
+    last = match;
   }
+  output.last = last;
+  output.beforeLast = beforeLast;
 }
 
 function restoreOriginalText(
@@ -90,16 +106,6 @@ function splitIntoSections(text: string, corrections: readonly Correction[]): Se
   return sections;
 }
 
-function appendMatches(list: TokenList, text: string, matcher: Matcher): void {
-  const unmatchedReader = new UnmatchedReader();
-  let offset = 0;
-  while (offset < text.length) {
-    const match = matcher.findLongestMatch(text, offset) ?? unmatchedReader.readToken(text, offset);
-    list.appendMatch(match);
-    offset += match.text.length;
-  }
-}
-
 function createCorrectedMatch(text: string, wordId: string, matcher: Matcher): Match {
   const tokenClass = matcher.findLongestMatch(text, 0)?.tokenClass ?? '@other';
   return { text, tokenClass, token: createWordToken(text, wordId), cues: undefined };
@@ -114,20 +120,26 @@ export function segmentText(
   matcher: Matcher,
   corrections: readonly Correction[] = [],
 ): Token[] {
-  const list = new TokenList();
+  const tokens: Token[] = [];
+  const output: Output = { tokens, last: BOUNDARY_MATCH, beforeLast: BOUNDARY_MATCH };
   const sections = splitIntoSections(text, corrections).map(({ original, correctedWordId }) => {
     const normalized = matcher.normalizeText(original);
-    const startIndex = list.tokens.length;
-    if (correctedWordId === undefined) appendMatches(list, normalized.text, matcher);
-    else list.appendMatch(createCorrectedMatch(normalized.text, correctedWordId, matcher));
-    return { original, normalized, startIndex, endIndex: list.tokens.length };
+    const startIndex = tokens.length;
+    const corrected =
+      correctedWordId && createCorrectedMatch(normalized.text, correctedWordId, matcher);
+    appendTokens(
+      output,
+      normalized.text,
+      corrected ? { findLongestMatch: () => corrected } : matcher,
+    );
+    return { original, normalized, startIndex, endIndex: tokens.length };
   });
-  list.chooseLastReading(TEXT_BOUNDARY);
+  applyCues(tokens, output.beforeLast, output.last, BOUNDARY_MATCH);
 
   if (sections.every(({ original, normalized }) => normalized.text === original)) {
-    return list.tokens;
+    return tokens;
   }
   return sections.flatMap(({ original, normalized, startIndex, endIndex }) =>
-    restoreOriginalText(list.tokens.slice(startIndex, endIndex), original, normalized),
+    restoreOriginalText(tokens.slice(startIndex, endIndex), original, normalized),
   );
 }
