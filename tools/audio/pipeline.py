@@ -14,10 +14,12 @@ from waveform import normalize_level
 
 WORD_DURATION_RATIO = 1.35
 SENTENCE_DURATION_RATIO = 1.2
+# The longest sentences are slightly faster, which keeps assets/audio under 95 MB.
+DURATION_SCALES_BY_GROUP = {"chengyu-sentences": 0.94}
 WORD_BIT_RATE = 32_000
 SENTENCE_BIT_RATE = 24_000
-# One per attempt. The model's durations are deterministic, so a retry also varies the pace.
-DURATION_SCALES = (1.0, 1.04, 0.96, 1.08, 0.92, 1.12, 1.16, 1.2, 1.25, 1.3)
+# The model's durations are deterministic, so a retry also varies the pace.
+DURATION_SCALES_BY_ATTEMPT = (1.0, 1.04, 0.96, 1.08, 0.92, 1.12, 1.16, 1.2, 1.25, 1.3)
 
 
 @dataclass(frozen=True)
@@ -54,8 +56,10 @@ def render_syllables(
 def render_clip(voice: Voice, clip: Clip) -> tuple[Rendering, int]:
     """Returns the first rendering that passes every check, and the number of attempts."""
     syllables = get_spoken_syllables(clip.tokens)
-    for attempt_count, scale in enumerate(DURATION_SCALES, start=1):
-        rendering = render_syllables(voice, syllables, clip.is_word, Method(duration_scale=scale))
+    group_scale = DURATION_SCALES_BY_GROUP.get(clip.group, 1.0)
+    for attempt_count, attempt_scale in enumerate(DURATION_SCALES_BY_ATTEMPT, start=1):
+        method = Method(duration_scale=group_scale * attempt_scale)
+        rendering = render_syllables(voice, syllables, clip.is_word, method)
         failed_checks = find_failed_checks(rendering.decoded, clip.is_word)
         if not failed_checks:
             return rendering, attempt_count
