@@ -12,14 +12,9 @@ import type { RadicalEquivalents } from '../lib/reading/normalize';
 import type { PackedIntegers, PackedStrings } from './packed';
 import type { TermIndex } from './search/termIndex';
 import type { Trie } from './trie';
+import type { WordIdTable } from './wordIds';
 
 export const WORDS_PER_SHARD = 512;
-
-export interface StoredCue {
-  wordIndex: number;
-  before: string[];
-  after: string[];
-}
 
 /**
  * A word index is a rank: built-in words by level and frequency, then dictionary words by frequency.
@@ -30,12 +25,10 @@ export interface LexiconAsset {
   /** Per group: its word indexes as PackedIntegers, likeliest reading first. */
   groups: PackedStrings;
   wordCount: number;
-  /** Per word: the two halves of its id. Apart, the ASCII half takes one byte per character. */
-  spellings: PackedStrings;
-  idSuffixes: PackedStrings;
+  wordIds: WordIdTable;
   /** Per word: one code unit, an index into TOKEN_CLASSES. */
   tokenClasses: string;
-  /** Per spelling: StoredCue[] as JSON. */
+  /** Per spelling: its Cues as JSON, with word indexes as results. */
   cues: Record<string, string | undefined>;
   radicals: RadicalEquivalents;
 }

@@ -1,7 +1,7 @@
 // Read-only look-ups in the built-in vocabulary and CC-CEDICT. Records are parsed on demand.
 import type { Word } from '../lib/content';
 import { getWordIdSpelling } from '../lib/ids';
-import { TOKEN_CLASSES } from '../lib/reading/cues';
+import { TOKEN_CLASSES, type Cues } from '../lib/reading/cues';
 import { normalizeText, type NormalizedText } from '../lib/reading/normalize';
 import { createWordToken, type Match, type Matcher } from '../lib/reading/segment';
 import {
@@ -9,28 +9,20 @@ import {
   type AssetLoader,
   type LexiconAsset,
   type SearchAssetName,
-  type StoredCue,
   type StoredWord,
 } from './assets';
 import { readString, unpackIntegers } from './packed';
 import { searchWords, type MatchKind } from './search/search';
 import { findLongestNode, findValue, getKeyLength, getNodeValue, NO_NODE } from './trie';
-
-/** A power of two. */
-const MATCH_CACHE_SIZE = 1 << 15;
-
-interface CachedMatch extends Match {
-  node: number;
-}
+import { readWordId } from './wordIds';
 
 export class Dictionary implements Matcher {
   private readonly loadAsset: AssetLoader;
   private readonly lexicon: LexiconAsset;
   private readonly wordsByIndex = new Map<number, Word>();
-  /** Direct-mapped by trie node. It is bounded, and on Hermes much faster to fill than a Map. */
-  private readonly cachedMatches = new Array<CachedMatch | undefined>(MATCH_CACHE_SIZE).fill(
-    undefined,
-  );
+  private readonly matches: Match[] = [];
+  /** Per trie node: 1 + its index in `matches`, or 0. On Hermes this is faster than a Map. */
+  private matchNumbers: Int32Array | undefined;
 
   constructor(loadAsset: AssetLoader) {
     this.loadAsset = loadAsset;
@@ -38,8 +30,7 @@ export class Dictionary implements Matcher {
   }
 
   getWordIdAt(wordIndex: number): string {
-    const { spellings, idSuffixes } = this.lexicon;
-    return readString(spellings, wordIndex) + readString(idSuffixes, wordIndex);
+    return readWordId(this.lexicon.wordIds, wordIndex);
   }
 
   getWordAt(wordIndex: number): Word {
@@ -68,10 +59,15 @@ export class Dictionary implements Matcher {
     return trieValue === undefined ? [] : this.getWordIndexes(trieValue);
   }
 
-  /** Like findWordIndexes, for a spelling that may hold radicals or invisible characters. */
+  /**
+   * Like findWordIndexes, for a spelling that may hold radicals or invisible characters.
+   * An HSK word's extra reading, such as 地点 de diǎn, is left out: only a cue should choose it.
+   */
   findWords(spelling: string): Word[] {
     const wordIndexes = this.findWordIndexes(this.normalizeText(spelling).text);
-    return wordIndexes.map(wordIndex => this.getWordAt(wordIndex));
+    return wordIndexes
+      .map(wordIndex => this.getWordAt(wordIndex))
+      .filter((word, _, [first]) => !word.isExtraReading || first.source !== 'builtin');
   }
 
   *searchWordIds(assetName: SearchAssetName, query: string, kind: MatchKind): Generator<string> {
@@ -90,13 +86,12 @@ export class Dictionary implements Matcher {
     const { trie } = this.lexicon;
     const node = findLongestNode(trie, text, offset);
     if (node === NO_NODE) return undefined;
-    const slot = node & (MATCH_CACHE_SIZE - 1);
-    let match = this.cachedMatches[slot];
-    if (match === undefined || match.node !== node) {
-      const spelling = text.slice(offset, offset + getKeyLength(trie, text, offset, node));
-      match = this.createMatch(spelling, node);
-      this.cachedMatches[slot] = match;
-    }
+    const matchNumbers = (this.matchNumbers ??= new Int32Array(trie.labels.length));
+    const matchNumber = matchNumbers[node];
+    if (matchNumber !== 0) return this.matches[matchNumber - 1];
+    const spelling = text.slice(offset, offset + getKeyLength(trie, text, offset, node));
+    const match = this.createMatch(spelling, getNodeValue(trie, node) as number);
+    matchNumbers[node] = this.matches.push(match);
     return match;
   }
 
@@ -107,12 +102,10 @@ export class Dictionary implements Matcher {
       : unpackIntegers(readString(groups, trieValue - wordCount));
   }
 
-  private createMatch(spelling: string, node: number): CachedMatch {
-    const trieValue = getNodeValue(this.lexicon.trie, node) as number;
+  private createMatch(spelling: string, trieValue: number): Match {
     const hasOneReading = trieValue < this.lexicon.wordCount;
     const wordIndex = hasOneReading ? trieValue : this.getWordIndexes(trieValue)[0];
     return {
-      node,
       text: spelling,
       tokenClass: TOKEN_CLASSES[this.lexicon.tokenClasses.charCodeAt(wordIndex)],
       token: createWordToken(spelling, this.getWordIdAt(wordIndex)),
@@ -123,11 +116,9 @@ export class Dictionary implements Matcher {
   private parseCues(spelling: string): Match['cues'] {
     const cuesJson = this.lexicon.cues[spelling];
     if (cuesJson === undefined) return undefined;
-    return (JSON.parse(cuesJson) as StoredCue[]).map(cue => ({
-      before: new Set(cue.before),
-      after: new Set(cue.after),
-      result: createWordToken(spelling, this.getWordIdAt(cue.wordIndex)),
-    }));
+    const cues = JSON.parse(cuesJson) as Cues<number>;
+    const results = cues.results.map(index => createWordToken(spelling, this.getWordIdAt(index)));
+    return { before: cues.before, after: cues.after, results };
   }
 
   private parseWord(wordIndex: number): Word {

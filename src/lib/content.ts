@@ -47,6 +47,8 @@ export interface Word {
   /** The full CC-CEDICT senses, present where glossEn holds our own shorter glosses. */
   dictionarySenses?: string[];
   measureWords?: MeasureWord[];
+  /** True for a row of content/extra-readings.tsv. */
+  isExtraReading?: boolean;
   chengyuId?: string;
 }
 

@@ -47,3 +47,7 @@ test('no extra reading of the real table ranks before an HSK word', () => {
   });
   expect(outrankingRows).toEqual([]);
 });
+
+test('the extra reading of an HSK word is not offered as a choice', () => {
+  expect(realDictionary.findWords('地点').map(word => word.pinyin)).toEqual(['di4 dian3']);
+});

@@ -8,6 +8,7 @@ import {
   iterateIntersection,
 } from '../../src/data/search/termIndex';
 import { findLongestNode, findValue, getKeyLength, NO_NODE } from '../../src/data/trie';
+import { packWordIds, readWordId } from '../../src/data/wordIds';
 import { buildTrie } from '../../tools/content/buildTrie';
 
 const OPTIONS = { seed: 1, numRuns: 100 };
@@ -46,6 +47,12 @@ test('packed strings survive a JSON file', () => {
     }),
     OPTIONS,
   );
+});
+
+test('packed word ids survive a JSON file', () => {
+  const wordIds = ['喜欢:xi3huan5', '绿:lu:4', 'T恤:xu4', '\u{20bb7}:ji2', '3Q:'];
+  const table = copyThroughJsonFile(packWordIds(wordIds));
+  expect(wordIds.map((_, index) => readWordId(table, index))).toEqual(wordIds);
 });
 
 test('the trie has the values of a Map', () => {

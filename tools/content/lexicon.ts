@@ -1,11 +1,18 @@
 // Compiles the lexicon asset: which words each spelling leads to, in which order, and its cues.
-import type { LexiconAsset, StoredCue } from '../../src/data/assets';
+import type { LexiconAsset } from '../../src/data/assets';
 import { packIntegers, packStrings } from '../../src/data/packed';
+import { packWordIds } from '../../src/data/wordIds';
 import { groupBy } from '../../src/lib/collections';
 import { MAX_WORD_LENGTH } from '../../src/lib/limits';
-import { TOKEN_CLASSES } from '../../src/lib/reading/cues';
+import {
+  createCueMasks,
+  MAX_CUES_PER_SPELLING,
+  TOKEN_CLASSES,
+  type Cues,
+} from '../../src/lib/reading/cues';
 import { countCodePoints, isAllHan } from '../../src/lib/text';
 import { buildTrie, type TrieKey } from './buildTrie';
+import { ContentError } from './problems';
 import type { ReadingCue } from './readingCues';
 import { isMinorEntry, isProperName } from './senses';
 import type { Sources } from './sources';
@@ -48,6 +55,20 @@ function compareScores(first: number[], second: number[]): number {
   return index === -1 ? 0 : second[index] - first[index];
 }
 
+function serializeCues(cues: readonly ReadingCue[], wordList: WordList): string {
+  if (cues.length > MAX_CUES_PER_SPELLING) {
+    throw new ContentError(
+      `reading-cues.tsv: ${cues[0].hanzi} has ${cues.length} rows with conditions, expected at most ${MAX_CUES_PER_SPELLING}`,
+    );
+  }
+  const stored: Cues<number> = {
+    before: createCueMasks(cues.map(cue => cue.before)),
+    after: createCueMasks(cues.map(cue => cue.after)),
+    results: cues.map(cue => wordList.getIndex(cue.word)),
+  };
+  return JSON.stringify(stored);
+}
+
 export function compileLexicon(
   wordList: WordList,
   readingCues: readonly ReadingCue[],
@@ -75,19 +96,17 @@ export function compileLexicon(
     const isMatchable = isAllHan(spelling) && countCodePoints(spelling) <= MAX_WORD_LENGTH;
     keys.push({ key: spelling, value, isMatchable });
 
-    const storedCues: StoredCue[] = [...new Set([spelling, ...words.map(word => word.hanzi)])]
+    const spellingCues = [...new Set([spelling, ...words.map(word => word.hanzi)])]
       .flatMap(hanzi => cuesByHanzi.get(hanzi) ?? [])
-      .filter(cue => words.length > 1 && words.includes(cue.word))
-      .map(({ word, before, after }) => ({ wordIndex: wordList.getIndex(word), before, after }));
-    if (storedCues.length > 0) cues[spelling] = JSON.stringify(storedCues);
+      .filter(cue => words.length > 1 && words.includes(cue.word));
+    if (spellingCues.length > 0) cues[spelling] = serializeCues(spellingCues, wordList);
   }
 
   return {
     trie: buildTrie(keys),
     groups: packStrings(groups),
     wordCount: wordList.words.length,
-    spellings: packStrings(wordList.words.map(word => word.hanzi)),
-    idSuffixes: packStrings(wordList.words.map(word => word.id.slice(word.hanzi.length))),
+    wordIds: packWordIds(wordList.words.map(word => word.id)),
     tokenClasses: wordList.words
       .map(word => String.fromCharCode(TOKEN_CLASSES.indexOf(getTokenClass(word, sources))))
       .join(''),

@@ -1,5 +1,5 @@
 // Resolves the rows of reading-cues.tsv and extends them to traditional spellings.
-import { TOKEN_CLASSES } from '../../src/lib/reading/cues';
+import { ANY_NEIGHBOR, TOKEN_CLASSES } from '../../src/lib/reading/cues';
 import { containsHan } from '../../src/lib/text';
 import type { ProblemList } from './problems';
 import { isMinorEntry } from './senses';
@@ -15,9 +15,6 @@ export interface ReadingCue {
   /** True for a row without conditions, which ranks its reading first. */
   isDefault: boolean;
 }
-
-/** Matches every neighbour, so that a row can be a fallback that leaves the ranking unchanged. */
-const ANY_NEIGHBOR = '@any';
 
 function isValidItem(item: string, edgePattern: RegExp, wordList: WordList): boolean {
   if (item === ANY_NEIGHBOR) return true;
@@ -36,10 +33,6 @@ function addTraditionalForms(items: readonly string[], wordList: WordList): stri
       .map(entry => item.replace(hanzi, entry.traditional));
   });
   return [...new Set([...items, ...traditionalItems])];
-}
-
-function resolveItems(items: readonly string[], wordList: WordList): string[] {
-  return items.includes(ANY_NEIGHBOR) ? [] : addTraditionalForms(items, wordList);
 }
 
 export function resolveReadingCues(
@@ -63,8 +56,8 @@ export function resolveReadingCues(
     return {
       hanzi: row.hanzi,
       word,
-      before: resolveItems(row.before, wordList),
-      after: resolveItems(row.after, wordList),
+      before: addTraditionalForms(row.before, wordList),
+      after: addTraditionalForms(row.after, wordList),
       isDefault: row.before.length === 0 && row.after.length === 0,
     };
   });

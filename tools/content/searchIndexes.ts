@@ -16,8 +16,11 @@ export function compileSearchIndexes(
   records: readonly StoredWord[],
 ): Pick<Assets, SearchAssetName> {
   const builtinCount = records.filter(record => record.source === 'builtin').length;
+  // An extra reading is mostly two words side by side, which nobody looks up.
   const ownTerms = records.map((record, index) =>
-    listWordTerms({ hanzi: wordList.words[index].hanzi, glossEs: [], ...record }),
+    record.isExtraReading
+      ? new Set<string>()
+      : listWordTerms({ hanzi: wordList.words[index].hanzi, glossEs: [], ...record }),
   );
   const dictionaryTerms = records.map(({ dictionarySenses }, index) => {
     if (!dictionarySenses) return ownTerms[index];

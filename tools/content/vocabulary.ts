@@ -57,7 +57,7 @@ function getOwnFields(word: JoinedWord, chengyu: Chengyu | undefined): Partial<S
       audioKey: createWordAudioKey(word.pinyin),
     };
   }
-  if (word.extraRow) return { glossEs: word.extraRow.es };
+  if (word.extraRow) return { glossEs: word.extraRow.es, isExtraReading: true };
   if (!chengyu) return {};
   return {
     pinyin: chengyu.pinyin,
@@ -125,13 +125,21 @@ export function compileWordExamples(
   return examples;
 }
 
+/** Hermes stores an ASCII string at one byte per character, and any other at two. */
+function serializeAsAscii(record: unknown): string {
+  return JSON.stringify(record).replace(
+    /[\u0080-\uffff]/g,
+    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 export function packShards<Prefix extends string>(
   prefix: Prefix,
   records: readonly unknown[],
 ): Record<`${Prefix}-${number}`, PackedStrings> {
   const shards = splitIntoChunks(records, WORDS_PER_SHARD).map((shard, index) => [
     `${prefix}-${index}`,
-    packStrings(shard.map(record => JSON.stringify(record))),
+    packStrings(shard.map(serializeAsAscii)),
   ]);
   return Object.fromEntries(shards) as Record<`${Prefix}-${number}`, PackedStrings>;
 }

@@ -9,7 +9,13 @@ import {
 } from '../../lib/pinyin/typed';
 import { listHanCharacters } from '../../lib/text';
 import { findPrefixMatches, iterateIntersection, type TermIndex } from './termIndex';
-import { normalizePhrase, normalizeReading, splitGlossWords, TERM_KINDS } from './terms';
+import {
+  createCharacterTerm,
+  normalizePhrase,
+  normalizeReading,
+  splitGlossWords,
+  TERM_KINDS,
+} from './terms';
 
 export interface SearchSource {
   index: TermIndex;
@@ -34,7 +40,7 @@ export function extractHanzi(query: string): string {
 }
 
 function* searchHanzi({ index, getWordAt }: SearchSource, hanzi: string): Generator<number> {
-  const terms = Array.from(hanzi, character => TERM_KINDS.character + character);
+  const terms = Array.from(hanzi, createCharacterTerm);
   const containsQuery = (spelling = ''): boolean => extractHanzi(spelling).includes(hanzi);
   for (const wordIndex of iterateIntersection(index, terms)) {
     // The index does not hold the characters' order, which matters only if there are several.

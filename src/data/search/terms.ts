@@ -17,6 +17,11 @@ const MAX_PHRASE_WORDS = 3;
 const LEADING_FUNCTION_WORD = /^(?:to be|to|an?|the|el|las?|los|una?) /;
 
 /** An apostrophe does not end a word: "Xi'an" is not "xi" and "an". */
+/** The code point keeps the index ASCII, which halves its size on Hermes. */
+export function createCharacterTerm(character: string): string {
+  return TERM_KINDS.character + character.codePointAt(0);
+}
+
 export function splitGlossWords(text: string): string[] {
   return (
     foldText(text)
@@ -51,7 +56,7 @@ export function listWordTerms(
 ): Set<string> {
   const terms = new Set<string>();
   for (const character of word.hanzi + (word.traditional ?? '')) {
-    terms.add(TERM_KINDS.character + character);
+    terms.add(createCharacterTerm(character));
   }
 
   const syllables = splitSyllables(word.pinyin.toLowerCase()).map(removeTone);

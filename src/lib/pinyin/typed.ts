@@ -37,11 +37,11 @@ export function parseTypedPinyin(text: string): TypedPinyin | null {
     .replace(/\u0306/g, TONE_MARKS[2]); // A breve is a common substitute for the caron.
   for (const character of decomposed) {
     const length = typed.letters.length;
-    if (/[a-z]/.test(character)) {
+    if (character >= 'a' && character <= 'z') {
       typed.letters += character;
     } else if (TONE_MARKS.includes(character)) {
       typed.tones.set(length - 1, TONE_MARKS.indexOf(character) + 1);
-    } else if (/[0-5]/.test(character) && length > 0 && !typed.boundaries.has(length)) {
+    } else if ('012345'.includes(character) && length > 0 && !typed.boundaries.has(length)) {
       typed.tones.set(length - 1, Number(character) || 5);
       typed.boundaries.add(length);
     } else if (SEPARATOR.test(character)) {

@@ -1,6 +1,6 @@
 // Splits a text into tokens by forward maximum match and chooses each token's reading.
 import type { Correction } from '../records';
-import { findCueResult, TEXT_BOUNDARY, type Cue, type Neighbor } from './cues';
+import { findCueResult, TEXT_BOUNDARY, type Cues, type Neighbor } from './cues';
 import type { NormalizedText } from './normalize';
 import { UnmatchedReader } from './unmatched';
 
@@ -16,7 +16,7 @@ export interface Token {
 export interface Match extends Neighbor {
   /** The token with the spelling's default reading. */
   token: Token;
-  cues: readonly Cue<Token>[] | undefined;
+  cues: Cues<Token> | undefined;
 }
 
 export interface Matcher {
