@@ -83,7 +83,7 @@ export function LevelStep({ choices, onChange, onBack, onNext }: StepProps): Rea
   const footer = (
     <>
       {level !== undefined && level !== 1 && (
-        <View className="-mx-4 mb-2">
+        <View className="-mx-5 mb-2 bg-sunken px-1">
           <ChoiceRow
             role="checkbox"
             title={welcome.markLowerLevels}
