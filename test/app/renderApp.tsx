@@ -1,14 +1,10 @@
 // Renders the whole app with React Native's components, on the stand-ins and the fixture content.
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../App';
 import { loadFixtureAsset } from '../support/fixtureContent';
+import { flushEffects } from '../support/flushEffects';
 import { createTestServices } from '../support/services';
-
-/** Runs pending promises, timers and animations. React renders only between the rounds. */
-export async function flushEffects() {
-  for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(350));
-}
 
 export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getAllByRole(role, { name }).at(-1));

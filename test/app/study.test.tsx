@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, BackHandler } from 'react-native';
 
+import { flushEffects } from '../support/flushEffects';
 import {
   createServices,
-  flushEffects,
   openTab,
   openText,
   pressControl,

@@ -22,6 +22,7 @@ import {
   silenceWarnings,
 } from '../storage/scenario';
 import { loadFixtureAsset } from '../support/fixtureContent';
+import { flushEffects } from '../support/flushEffects';
 import { MemoryDatabase } from '../support/memoryDatabase';
 import { openStore } from '../support/openStore';
 import { createTestServices } from '../support/services';
@@ -51,14 +52,9 @@ function renderScreen(
   return services;
 }
 
-/** Long enough for a job or a sheet's animation, and shorter than a toast. */
-function advanceTimers() {
-  return act(() => jest.advanceTimersByTimeAsync(1000));
-}
-
 function pressText(text: string) {
   fireEvent.press(screen.getByText(text));
-  return advanceTimers();
+  return flushEffects();
 }
 
 function createCards(count: number) {
@@ -72,7 +68,7 @@ function encodeDocument(fields: object = {}) {
 test('a failed write shows a toast and keeps the previous value', async () => {
   failWrites(renderScreen(<DailyLimitRow />).database);
   fireEvent.press(screen.getByLabelText(common.increase(settings.dailyNew)));
-  await advanceTimers();
+  await flushEffects();
   expect(screen.getByText(common.saveFailed)).toBeOnTheScreen();
   expect(screen.getByText('30')).toBeOnTheScreen();
 });
@@ -81,7 +77,7 @@ test('the notice of damage names what was lost', async () => {
   const { database } = openPopulatedStore();
   corruptRecord(database, findRecord(database, 'a-journal', '"decks":'));
   renderScreen(<DamageNotice />, { database });
-  await advanceTimers();
+  await flushEffects();
   expect(screen.getByText(recovery.losses.decks)).toBeOnTheScreen();
 });
 
