@@ -13,12 +13,13 @@ import {
 } from './assets';
 import { readString, unpackIntegers } from './packed';
 import { searchWords, type MatchKind } from './search/search';
-import { findLongestNode, findValue, getKeyLength, getNodeValue, NO_NODE } from './trie';
+import { findValue, getNodeValue, KeyFinder, NO_NODE } from './trie';
 import { readWordId } from './wordIds';
 
 export class Dictionary implements Matcher {
   private readonly loadAsset: AssetLoader;
   private readonly lexicon: LexiconAsset;
+  private readonly keyFinder: KeyFinder;
   private readonly wordsByIndex = new Map<number, Word>();
   private readonly matches: Match[] = [];
   /** Per trie node: 1 + its index in `matches`, or 0. On Hermes this is faster than a Map. */
@@ -27,6 +28,7 @@ export class Dictionary implements Matcher {
   constructor(loadAsset: AssetLoader) {
     this.loadAsset = loadAsset;
     this.lexicon = loadAsset('lexicon');
+    this.keyFinder = new KeyFinder(this.lexicon.trie);
   }
 
   getWordIdAt(wordIndex: number): string {
@@ -83,14 +85,13 @@ export class Dictionary implements Matcher {
   }
 
   findLongestMatch(text: string, offset: number): Match | undefined {
-    const { trie } = this.lexicon;
-    const node = findLongestNode(trie, text, offset);
+    const node = this.keyFinder.findLongestNode(text, offset);
     if (node === NO_NODE) return undefined;
-    const matchNumbers = (this.matchNumbers ??= new Int32Array(trie.labels.length));
+    const matchNumbers = (this.matchNumbers ??= new Int32Array(this.lexicon.trie.labels.length));
     const matchNumber = matchNumbers[node];
     if (matchNumber !== 0) return this.matches[matchNumber - 1];
-    const spelling = text.slice(offset, offset + getKeyLength(trie, text, offset, node));
-    const match = this.createMatch(spelling, getNodeValue(trie, node) as number);
+    const spelling = text.slice(offset, offset + this.keyFinder.keyLength);
+    const match = this.createMatch(spelling, getNodeValue(this.lexicon.trie, node) as number);
     matchNumbers[node] = this.matches.push(match);
     return match;
   }

@@ -17,20 +17,37 @@ export const KEY_END_LABEL = 1;
 export const ROOT_BASE = 1;
 export const NO_NODE = -1;
 
-/** Returns the node of the longest matchable key at `offset` of `text`, or NO_NODE. */
-export function findLongestNode({ labels, links }: Trie, text: string, offset: number): number {
-  let longestNode = NO_NODE;
-  let base = ROOT_BASE;
-  for (let index = offset; ; index++) {
-    // Past the end of either string the code is NaN, which equals nothing.
-    const code = text.charCodeAt(index);
-    const node = base + code;
-    if (labels.charCodeAt(node) !== code || code === 0) return longestNode;
-    // readInteger, inlined because Hermes does not inline calls.
-    const link = (links.charCodeAt(node * 2) << 15) | links.charCodeAt(node * 2 + 1);
-    if (link & MATCHABLE_FLAG) longestNode = node;
-    if (link & LEAF_FLAG) return longestNode;
-    base = link >> FLAG_BITS;
+/** Finds the longest matchable key in a text. Its fields hold the result, so nothing is allocated. */
+export class KeyFinder {
+  /** The length of the key that findLongestNode found last. */
+  keyLength = 0;
+  private readonly labels: string;
+  private readonly links: PackedIntegers;
+
+  constructor({ labels, links }: Trie) {
+    this.labels = labels;
+    this.links = links;
+  }
+
+  /** Returns the node of the longest matchable key at `offset` of `text`, or NO_NODE. */
+  findLongestNode(text: string, offset: number): number {
+    const { labels, links } = this;
+    let longestNode = NO_NODE;
+    let base = ROOT_BASE;
+    for (let index = offset; ; index++) {
+      // Past the end of either string the code is NaN, which equals nothing.
+      const code = text.charCodeAt(index);
+      const node = base + code;
+      if (labels.charCodeAt(node) !== code || code === 0) return longestNode;
+      // readInteger, inlined: the low code unit holds the flags, and a leaf needs no more.
+      const lowBits = links.charCodeAt(node * 2 + 1);
+      if (lowBits & MATCHABLE_FLAG) {
+        longestNode = node;
+        this.keyLength = index - offset + 1;
+      }
+      if (lowBits & LEAF_FLAG) return longestNode;
+      base = ((links.charCodeAt(node * 2) << 15) | lowBits) >> FLAG_BITS;
+    }
   }
 }
 
@@ -42,15 +59,6 @@ export function getNodeValue({ labels, links }: Trie, node: number): number | un
   return labels.charCodeAt(leaf) === KEY_END_LABEL
     ? readInteger(links, leaf) >> FLAG_BITS
     : undefined;
-}
-
-/** Returns the length of the key that starts at `offset` of `text` and ends at `node`. */
-export function getKeyLength(trie: Trie, text: string, offset: number, node: number): number {
-  let length = 1;
-  for (let current = ROOT_BASE + text.charCodeAt(offset); current !== node; length++) {
-    current = (readInteger(trie.links, current) >> FLAG_BITS) + text.charCodeAt(offset + length);
-  }
-  return length;
 }
 
 export function findValue(trie: Trie, key: string): number | undefined {

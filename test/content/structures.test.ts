@@ -7,7 +7,7 @@ import {
   findPrefixMatches,
   iterateIntersection,
 } from '../../src/data/search/termIndex';
-import { findLongestNode, findValue, getKeyLength, NO_NODE } from '../../src/data/trie';
+import { findValue, KeyFinder, NO_NODE } from '../../src/data/trie';
 import { packWordIds, readWordId } from '../../src/data/wordIds';
 import { buildTrie } from '../../tools/content/buildTrie';
 
@@ -75,13 +75,13 @@ test('the trie finds the longest matchable key at the start of a text', () => {
   fc.assert(
     fc.property(keysArbitrary, keysArbitrary, (keys, texts) => {
       const entries = keys.map((key, value) => ({ key, value, isMatchable: value % 2 === 0 }));
-      const trie = buildTrie(entries);
+      const finder = new KeyFinder(buildTrie(entries));
       for (const text of texts) {
         const prefixes = entries.filter(
           ({ key, isMatchable }) => isMatchable && text.startsWith(key),
         );
-        const node = findLongestNode(trie, text, 0);
-        const keyLength = node === NO_NODE ? 0 : getKeyLength(trie, text, 0, node);
+        const node = finder.findLongestNode(text, 0);
+        const keyLength = node === NO_NODE ? 0 : finder.keyLength;
         expect(keyLength).toBe(Math.max(0, ...prefixes.map(({ key }) => key.length)));
       }
     }),

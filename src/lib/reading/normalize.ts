@@ -6,7 +6,7 @@ const VARIANT_FORM = '[\\u2e80-\\u2fd5\\uf900-\\ufad9]|\\ud87e[\\udc00-\\ude1d]'
 const IRREGULAR_CHARACTERS = new RegExp(`(${INVISIBLE_PATTERN})|${VARIANT_FORM}`, 'g');
 /** A superset of their first code units, as one class, which is much faster to search for. */
 const POSSIBLY_IRREGULAR =
-  /[\u00ad\u200b-\u200f\u202a-\u2069\u2e80-\u2fd5\ud87e\udb40\uf900-\ufeff]/;
+  /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2e80-\u2fd5\ud87e\udb40\uf900-\ufe0f\ufeff]/;
 
 export type RadicalEquivalents = Readonly<Record<string, string | undefined>>;
 
