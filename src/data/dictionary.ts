@@ -21,9 +21,7 @@ export class Dictionary implements Matcher {
   private readonly lexicon: LexiconAsset;
   private readonly keyFinder: KeyFinder;
   private readonly wordsByIndex = new Map<number, Word>();
-  private readonly matches: Match[] = [];
-  /** Per trie node: 1 + its index in `matches`, or 0. On Hermes this is faster than a Map. */
-  private matchNumbers: Int32Array | undefined;
+  private readonly matchesByNode = new Map<number, Match>();
 
   constructor(loadAsset: AssetLoader) {
     this.loadAsset = loadAsset;
@@ -87,12 +85,11 @@ export class Dictionary implements Matcher {
   findLongestMatch(text: string, offset: number): Match | undefined {
     const node = this.keyFinder.findLongestNode(text, offset);
     if (node === NO_NODE) return undefined;
-    const matchNumbers = (this.matchNumbers ??= new Int32Array(this.lexicon.trie.labels.length));
-    const matchNumber = matchNumbers[node];
-    if (matchNumber !== 0) return this.matches[matchNumber - 1];
+    const cached = this.matchesByNode.get(node);
+    if (cached) return cached;
     const spelling = text.slice(offset, offset + this.keyFinder.keyLength);
     const match = this.createMatch(spelling, getNodeValue(this.lexicon.trie, node) as number);
-    matchNumbers[node] = this.matches.push(match);
+    this.matchesByNode.set(node, match);
     return match;
   }
 
