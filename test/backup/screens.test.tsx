@@ -1,5 +1,5 @@
 // What the learner sees of a failed write, damage, a crash, an import and a reset.
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Provider } from 'react-redux';
 
