@@ -35,3 +35,13 @@ export function isOnStep(card: CardState): boolean {
 export function hasFlagOrAnnotation(card: CardState): boolean {
   return card.starred || card.known || card.note !== undefined || card.sentence !== undefined;
 }
+
+/** A note has no time of change, so the lines of both are kept. */
+export function mergeNotes(
+  local: string | undefined,
+  incoming: string | undefined,
+): string | undefined {
+  if (local === undefined || incoming === undefined) return local ?? incoming;
+  const localLines = new Set(local.split('\n'));
+  return [local, ...incoming.split('\n').filter(line => !localLines.has(line))].join('\n');
+}

@@ -1,4 +1,5 @@
 // Merges a backup into the local data. Merging the same backup again changes nothing.
+import { mergeNotes } from '../cards';
 import { getDeckCardKey } from '../decks';
 import type { CardState, Snapshot, UserDeck } from '../records';
 import { renameClashingDecks } from './completeSnapshot';
@@ -49,13 +50,6 @@ function chooseFlagSource(
   if (isLater(incoming[changedAt], local[changedAt])) return incoming;
   if (isLater(local[changedAt], incoming[changedAt])) return local;
   return local[flag] ? local : incoming;
-}
-
-/** A note has no time of change, so the lines of both are kept. */
-function mergeNotes(local: string | undefined, incoming: string | undefined): string | undefined {
-  if (local === undefined || incoming === undefined) return local ?? incoming;
-  const localLines = new Set(local.split('\n'));
-  return [local, ...incoming.split('\n').filter(line => !localLines.has(line))].join('\n');
 }
 
 function mergeCard(local: CardState, incoming: CardState): CardState {

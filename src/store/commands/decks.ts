@@ -1,4 +1,5 @@
 // Commands that create, change, start and pause decks. Each is one atomic change.
+import { mergeNotes } from '../../lib/cards';
 import { findDeckNameProblem, getDeckCardKey } from '../../lib/decks';
 import { createRandomId } from '../../lib/ids';
 import { InputError, throwIfProblem } from '../../lib/inputError';
@@ -37,10 +38,9 @@ function getUserDeck(state: RootState, deckId: string): UserDeck {
 
 /** A card keeps its first sentence. A different note is added to its note, so that none is lost. */
 function annotateCard(card: CardState, { note, sentence }: DeckEntry): CardState {
-  const noteLines = [card.note, note].flatMap(text => (text ? text.split('\n') : []));
   return {
     ...card,
-    note: [...new Set(noteLines)].join('\n') || undefined,
+    note: mergeNotes(card.note || undefined, note || undefined),
     sentence: card.sentence ?? sentence,
   };
 }
